@@ -1,0 +1,30 @@
+const androidPreset = require('jest-expo/android/jest-preset');
+const iosPreset = require('jest-expo/ios/jest-preset');
+
+// uuid ships only ES modules, so Babel has to see it as it does React Native's packages.
+const letUuidThrough = (pattern) => pattern.replace('(?!(', '(?!(uuid|');
+
+const phoneProject = (displayName, preset) => ({
+  displayName,
+  preset: `jest-expo/${displayName}`,
+  testMatch: ['<rootDir>/test/{device,screens}/**/*.test.js'],
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setUpPhone.js'],
+  transformIgnorePatterns: preset.transformIgnorePatterns.map(letUuidThrough),
+});
+
+module.exports = {
+  // A screen's first render compiles much of React Native when Jest's cache is cold.
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'rules',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/test/{rules,services,config}/**/*.test.js'],
+      transformIgnorePatterns: ['/node_modules/(?!uuid/)'],
+    },
+    phoneProject('ios', iosPreset),
+    phoneProject('android', androidPreset),
+  ],
+};

@@ -1,0 +1,18 @@
+import { defineConfig } from '@playwright/test';
+
+import { contextOptions, launchOptions } from './test/support/chromium.mjs';
+import { previewPort, previewUrl } from './test/support/previewServer.mjs';
+
+export default defineConfig({
+  testDir: 'test/browser',
+  testMatch: '*.spec.js',
+  // A run empties its folder, so runs on different ports each get their own.
+  outputDir: `test-results/${previewPort}`,
+  globalSetup: './test/support/setUpBrowser.mjs',
+  fullyParallel: true,
+  workers: '100%',
+  timeout: 60_000,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: { ...contextOptions, launchOptions, baseURL: previewUrl(), screenshot: 'only-on-failure' },
+});

@@ -1,0 +1,26 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+
+import { EXPORTS_FOLDER, shareBytes } from './shareSheet';
+
+// Where in the cache expo-document-picker puts its copies, on both phones.
+const PICKED_COPIES_FOLDER = 'DocumentPicker';
+
+async function pick() {
+  // Zips arrive under several MIME types, so any file may be picked and its content decides.
+  const { canceled, assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+  if (canceled) return null;
+
+  // The picker may report no size; the copy always has one.
+  const copy = new File(assets[0].uri);
+  return { size: copy.size, readBytes: () => copy.bytes() };
+}
+
+async function clearOldExports() {
+  for (const name of [EXPORTS_FOLDER, PICKED_COPIES_FOLDER]) {
+    const folder = new Directory(Paths.cache, name);
+    if (folder.exists) folder.delete();
+  }
+}
+
+export const files = { share: shareBytes, pick, clearOldExports };

@@ -1,0 +1,34 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import { fileTypeOf } from './fileTypes';
+import { createJobQueue } from './jobQueue';
+
+/** In the cache. Files stay until a later launch, as the receiving app reads them in its own time. */
+export const EXPORTS_FOLDER = 'Exports';
+
+// Android refuses a second share while one is open.
+const inTurn = createJobQueue();
+
+// The sheet reports a cancel as it does a success, so both resolve.
+function shareExport(name, fill) {
+  return inTurn(async () => {
+    const folder = new Directory(Paths.cache, EXPORTS_FOLDER);
+    folder.create({ idempotent: true });
+    const file = new File(folder, name);
+    await fill(file);
+    await shareAsync(file.uri, fileTypeOf(name));
+  });
+}
+
+export function shareBytes({ name, bytes }) {
+  return shareExport(name, (file) => {
+    file.create({ overwrite: true });
+    file.write(bytes);
+  });
+}
+
+/** Shares a file that a library wrote under a random name, renaming it first. */
+export function shareTemporaryFile({ name, uri }) {
+  return shareExport(name, (file) => new File(uri).move(file, { overwrite: true }));
+}
