@@ -15,4 +15,5 @@ module.exports = {
   orientation,
   userInterfaceStyle,
   platforms: [...platforms, 'web'],
+  web: { favicon: require.resolve('../assets/favicon.png') },
 };

@@ -1,10 +1,14 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { EXPORTS_FOLDER, shareBytes } from './shareSheet';
+import { EXPORTS_FOLDER, shareContent } from './shareSheet';
 
 // Where in the cache expo-document-picker puts its copies, on both phones.
 const PICKED_COPIES_FOLDER = 'DocumentPicker';
+
+function share({ name, bytes }) {
+  return shareContent(name, bytes);
+}
 
 async function pick() {
   // Zips arrive under several MIME types, so any file may be picked and its content decides.
@@ -23,4 +27,4 @@ async function clearOldExports() {
   }
 }
 
-export const files = { share: shareBytes, pick, clearOldExports };
+export const files = { share, pick, clearOldExports };

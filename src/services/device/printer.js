@@ -24,7 +24,7 @@ async function print(job) {
 
 async function sharePdf(job) {
   const { uri } = await inTurn(() => printToFileAsync(toPrintOptions(job)));
-  await shareTemporaryFile({ name: job.name, uri });
+  await shareTemporaryFile(job.name, uri);
 }
 
 export const printer = { print, sharePdf };

@@ -21,14 +21,15 @@ function shareExport(name, fill) {
   });
 }
 
-export function shareBytes({ name, bytes }) {
+/** Shares bytes, or text in the `encoding` that the options name. */
+export function shareContent(name, content, options = {}) {
   return shareExport(name, (file) => {
     file.create({ overwrite: true });
-    file.write(bytes);
+    file.write(content, options);
   });
 }
 
 /** Shares a file that a library wrote under a random name, renaming it first. */
-export function shareTemporaryFile({ name, uri }) {
+export function shareTemporaryFile(name, uri) {
   return shareExport(name, (file) => new File(uri).move(file, { overwrite: true }));
 }
