@@ -4,10 +4,10 @@ const iosPreset = require('jest-expo/ios/jest-preset');
 // uuid ships only ES modules, so Babel has to see it as it does React Native's packages.
 const letUuidThrough = (pattern) => pattern.replace('(?!(', '(?!(uuid|');
 
-const phoneProject = (displayName, preset) => ({
-  displayName,
-  preset: `jest-expo/${displayName}`,
-  testMatch: ['<rootDir>/test/{device,screens}/**/*.test.js'],
+const phoneProject = (platform, preset) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: [`<rootDir>/test/{device,screens}/**/*.test?(.${platform}).js`],
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setUpPhone.js'],
