@@ -79,6 +79,8 @@ const reactImports = {
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'android', 'ios', 'coverage', 'test-results']),
   expo,
+  // big.js and i18next document the very default imports that these rules suspect.
+  { rules: { 'import/no-named-as-default': 'off', 'import/no-named-as-default-member': 'off' } },
   {
     files: SHIPPED,
     rules: {

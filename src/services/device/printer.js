@@ -4,7 +4,7 @@ import { createJobQueue } from './jobQueue';
 import { shareTemporaryFile } from './shareSheet';
 
 // In points. Only iOS reads these; Android takes the document's own `@page` margins.
-const IOS_MARGINS = { top: 40, right: 40, bottom: 40, left: 40 };
+const IOS_MARGINS = { top: 36, right: 36, bottom: 36, left: 36 };
 const IOS_CANCEL_CODE = 'ERR_PRINT_INCOMPLETE';
 
 // Overlapping calls to expo-print fail.
