@@ -1,0 +1,78 @@
+import Big from 'big.js';
+import { endedShiftsIn, runningShiftOf } from './book/lookups';
+import { datesIn, plusDays, weekdayOf } from './dates';
+import { dayTarget, figuresOn, periodFigures } from './figures';
+import { groupInto, NONE, sumOf } from './lists';
+import { roundHalfUp } from './money';
+import { stepPeriod } from './periods';
+
+const HISTORY_DAYS = 26 * 7;
+const FEWEST_FOR_WEEKDAY = 3;
+
+/** The takings expected on each open workday, or null without plans or history. */
+function expectedTakings(book, { openWorkdays }, today) {
+  const history = endedShiftsIn(book, { start: plusDays(today, -HISTORY_DAYS), end: today });
+  if (!history.length || !openWorkdays.length) return null;
+
+  const byWeekday = groupInto(history, (shift) => weekdayOf(shift.date));
+  return new Map(
+    openWorkdays.map((date) => {
+      const alike = byWeekday.get(weekdayOf(date)) ?? NONE;
+      const sample = alike.length >= FEWEST_FOR_WEEKDAY ? alike : history;
+      return [date, Big(sumOf(sample, 'revenue')).div(sample.length)];
+    }),
+  );
+}
+
+/** A running shift keeps the working day on its start date, whatever the clock says. */
+const workingDay = (book, today) => runningShiftOf(book)?.date ?? today;
+
+/** Today's target, and where the period is heading. */
+export function outlookOf(book, today) {
+  const day = workingDay(book, today);
+  const figures = figuresOn(book, day);
+  const expected = expectedTakings(book, figures, day);
+  const total =
+    expected &&
+    roundHalfUp([...expected.values()].reduce((sum, one) => sum.plus(one), Big(figures.revenue)));
+
+  return {
+    target: dayTarget(figures, day, Boolean(runningShiftOf(book))),
+    forecast: expected && {
+      total,
+      end: figures.period.end,
+      overGoal: figures.goal && total - figures.goal,
+    },
+  };
+}
+
+function runningTotals(book, period, expected) {
+  const byDate = groupInto(endedShiftsIn(book, period), (shift) => shift.date);
+  let total = Big(0);
+  return datesIn(period).map((date) => {
+    total = total.plus(sumOf(byDate.get(date) ?? NONE, 'revenue')).plus(expected?.get(date) ?? 0);
+    return roundHalfUp(total);
+  });
+}
+
+/** Cumulative revenue for each day of a period: so far, as forecast, and in the period before. */
+export function progressOf(book, period, today) {
+  const day = workingDay(book, today);
+  const figures = periodFigures(book, period, day);
+  const expected = expectedTakings(book, figures, day);
+  const dates = datesIn(period);
+  const lastLogged = endedShiftsIn(book, period).at(-1)?.date ?? '';
+  const isKnown = (date) =>
+    expected ? date <= day && date < figures.openWorkdays[0] : date <= day || date <= lastLogged;
+
+  const totals = runningTotals(book, period, expected);
+  const previous = runningTotals(book, stepPeriod(period, -1));
+  return {
+    dates,
+    goal: figures.goal,
+    actual: totals.slice(0, dates.filter(isKnown).length),
+    forecast: expected ? totals : NONE,
+    // A longer period's extra days fall on the last day of this one.
+    previous: previous.at(-1) ? [...previous.slice(0, dates.length - 1), previous.at(-1)] : NONE,
+  };
+}

@@ -1,0 +1,12 @@
+// Amounts are integers: major units × 10^scale.
+import Big from 'big.js';
+
+export const roundHalfUp = (amount) => Big(amount).round(0, Big.roundHalfUp).toNumber();
+
+/** Null where there is nothing to divide by. */
+export const divideRounded = (amount, divisor) =>
+  divisor ? roundHalfUp(Big(amount).div(divisor)) : null;
+
+/** 1250 at scale 2 is "12.50". */
+export const toMajorText = (amount, scale) => Big(`${amount}e-${scale}`).toFixed(scale);
+export const fromMajorText = (text, scale) => Big(`${text}e${scale}`).toNumber();

@@ -1,0 +1,33 @@
+import { latestDate } from './dates';
+import { cacheByIdentity, compareText } from './lists';
+import { Refusal } from './Refusal';
+
+const STORED_AS = {
+  work: { kind: 'work' },
+  off: { kind: 'off' },
+  rest: { kind: 'off', rest: true },
+};
+
+const byDate = cacheByIdentity((plans) => new Map(plans.map((plan) => [plan.date, plan])));
+
+/** 'work', 'rest', 'off', or null for an unplanned day. */
+export function markOn({ dayPlans }, date) {
+  const plan = byDate(dayPlans).get(date);
+  if (!plan) return null;
+  return plan.kind === 'off' && plan.rest ? 'rest' : plan.kind;
+}
+
+/** `marks` maps dates to marks; null clears a day. */
+export function withMarks(book, marks) {
+  const kept = book.dayPlans.filter((plan) => !(plan.date in marks));
+  const marked = Object.entries(marks)
+    .filter(([, mark]) => mark)
+    .map(([date, mark]) => ({ date, ...STORED_AS[mark] }));
+  return { ...book, dayPlans: [...kept, ...marked].sort((a, b) => compareText(a.date, b.date)) };
+}
+
+/** Painting a day with the mark that it already has clears it. */
+export function withDayPainted(book, date, mark, today) {
+  if (date > latestDate(today)) throw new Refusal('tooFarAhead');
+  return withMarks(book, { [date]: markOn(book, date) === mark ? null : mark });
+}

@@ -1,0 +1,27 @@
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { subMinutes } from 'date-fns/subMinutes';
+import { ENTRY_LIMITS } from '../constants/limits';
+import { sumOf } from './lists';
+import { DAY_MINUTES, timeOf, toMoment } from './times';
+
+export const minutesRunning = (shift, now) =>
+  Math.max(0, differenceInMinutes(now, toMoment(shift.date, shift.startTime ?? '00:00')));
+
+export const isForgotten = (shift, now) => minutesRunning(shift, now) > DAY_MINUTES;
+
+/** What "End shift" proposes. A forgotten shift gets no end time, since now would be wrong. */
+export const proposedEnding = (shift, trips, now) => ({
+  ...shift,
+  endTime: isForgotten(shift, now) || minutesRunning(shift, now) === 0 ? null : timeOf(now),
+  revenue: trips.length ? sumOf(trips, 'fare') : null,
+  dispatchCount: trips.filter((trip) => trip.fareSource === 'dispatch').length,
+});
+
+export const timeBefore = (now, minutes) => timeOf(subMinutes(now, minutes));
+
+/** The keypad's text after a key: digits, '00', '.' or 'erase'. A key that cannot fit is ignored. */
+export function afterKey(text, key) {
+  if (key === 'erase') return text.slice(0, -1);
+  const next = `${text}${key}`.replace(/^0+(?=\d)/, '').replace(/^\./, '0.');
+  return /^\d+(\.\d{0,2})?$/.test(next) && Number(next) <= ENTRY_LIMITS.amount ? next : text;
+}

@@ -1,0 +1,23 @@
+const KATAKANA_TO_HIRAGANA = -0x60;
+
+/** Ignores case, width, Latin accents and katakana versus hiragana. Voiced marks still count. */
+export const fold = (text) =>
+  text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/([a-z])[\u0300-\u036f]+/g, '$1')
+    .normalize('NFC')
+    .replace(/ß/g, 'ss')
+    .replace(/[ァ-ヶ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) + KATAKANA_TO_HIRAGANA));
+
+const folded = new Map();
+
+/** For text from the records, where the same few places recur thousands of times. */
+export function foldStored(text) {
+  let result = folded.get(text);
+  if (result === undefined) {
+    result = fold(text);
+    folded.set(text, result);
+  }
+  return result;
+}

@@ -1,0 +1,55 @@
+// Terms are the goal and the pay. Ended periods keep the terms they were worked under.
+import { monthsOf, recordsIn } from './book/lookups';
+import { dayInMonth, plusDays } from './dates';
+
+const KINDS = {
+  goal: { history: 'pastGoals', fields: ['goalPerPeriod'] },
+  pay: { history: 'pastPay', fields: ['commissionRate', 'payRule'] },
+};
+
+const kindOf = (changes) => ('goalPerPeriod' in changes ? KINDS.goal : KINDS.pay);
+const pick = (source, fields) => Object.fromEntries(fields.map((name) => [name, source[name]]));
+
+export function termsFor(settings, period) {
+  const inForce = ({ history, fields }) =>
+    pick(settings[history].find(({ until }) => period.end <= until) ?? settings, fields);
+  return { ...inForce(KINDS.goal), ...inForce(KINDS.pay) };
+}
+
+/**
+ * How far back a change could reach: `fromNow`, `sinceLastChange` (which began on `since`) or
+ * `all`. With only one, there is nothing to ask.
+ */
+export function reachesOfChange({ settings, shifts }, changes, period) {
+  const { history, fields } = kindOf(changes);
+  const isSame = Object.entries(changes).every(
+    ([name, value]) => JSON.stringify(value) === JSON.stringify(settings[name]),
+  );
+  if (isSame) return { reaches: ['sinceLastChange'] };
+
+  const last = settings[history].at(-1);
+  if (last) {
+    const since = plusDays(last.until, 1);
+    return {
+      since,
+      reaches: ['fromNow', ...(since < period.start ? ['sinceLastChange'] : []), 'all'],
+    };
+  }
+
+  const [firstMonth] = monthsOf(shifts);
+  const ended = { start: dayInMonth(firstMonth, 1), end: plusDays(period.start, -1) };
+  const wasUsed = settings[fields[0]] !== null && firstMonth && recordsIn(shifts, ended).length;
+  return { reaches: wasUsed ? ['fromNow', 'all'] : ['all'] };
+}
+
+/** The settings to store for a change of terms with that reach. */
+export function changedTerms(settings, changes, reach, period) {
+  const { history, fields } = kindOf(changes);
+  if (reach === 'all') return { ...changes, [history]: [] };
+
+  const until = plusDays(period.start, -1);
+  const isKept = reach === 'sinceLastChange' || settings[history].at(-1)?.until >= until;
+  return isKept
+    ? changes
+    : { ...changes, [history]: [...settings[history], { until, ...pick(settings, fields) }] };
+}
