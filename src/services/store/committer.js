@@ -1,0 +1,64 @@
+import { paddedJson } from './padding';
+import { encodePart, slotKey } from './parts';
+import { INDEX_COPY_KEY, INDEX_KEY, spareSlot, withEdition } from './storeIndex';
+
+/** Writes a change so that a kill or a failure at any step leaves the old state or the new. */
+export function createCommitter(storage) {
+  // A failed save may still have reached the disk, naming slots that look spare from here.
+  let isIndexInDoubt = false;
+
+  async function saveIndex(index) {
+    isIndexInDoubt = true;
+    await storage.save(INDEX_KEY, paddedJson(index));
+    isIndexInDoubt = false;
+  }
+
+  async function removeAll(keys) {
+    for (const key of keys) await storage.remove(key);
+  }
+
+  async function rollBack(index, writtenKeys) {
+    if (isIndexInDoubt) await saveIndex(index);
+    await removeAll(writtenKeys);
+  }
+
+  /**
+   * Saves `parts` to slots that `index` leaves spare, then `draft` with those slots named.
+   * Gives the new index, and `tidy` to call afterwards.
+   */
+  return async function commit({ index, draft, parts, obsoleteKeys = [], onProgress }) {
+    const live = { ...draft.current.live };
+    const obsolete = [...obsoleteKeys];
+    const written = [];
+
+    try {
+      if (isIndexInDoubt) await saveIndex(index);
+      for (const [position, [part, value]] of parts.entries()) {
+        if (part in live) obsolete.push(slotKey(part, live[part]));
+        delete live[part];
+        if (value === undefined) continue;
+
+        const text = encodePart(part, value);
+        live[part] = spareSlot(index, part);
+        written.push(slotKey(part, live[part]));
+        await storage.remove(written.at(-1));
+        await storage.save(written.at(-1), text);
+        onProgress?.((position + 1) / parts.length);
+      }
+
+      const next = withEdition(draft, { live });
+      await saveIndex(next);
+
+      // The old slots outlive the old copy of the index, so that either index can be opened.
+      const tidy = async () => {
+        await storage.save(INDEX_COPY_KEY, paddedJson(next));
+        await removeAll(obsolete);
+      };
+      return { index: next, tidy };
+    } catch (error) {
+      // The driver is told of the first failure; what this leaves undone, the next commit does.
+      await rollBack(index, written).catch(() => {});
+      throw error;
+    }
+  };
+}

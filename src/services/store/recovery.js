@@ -1,0 +1,36 @@
+import { findById } from '../../domain/book/lookups';
+import { describePart } from '../../domain/book/partNames';
+import { reinstate } from '../../domain/book/reinstate';
+import { readPart } from './parts';
+
+/** Reads the damaged parts again. Gives the book with those that answered, and which they were. */
+export async function recoverParts(storage, book, damaged) {
+  const attempts = await Promise.all(
+    damaged.map(async (entry) => ({
+      entry,
+      scale: entry.scale,
+      collection: describePart(entry.part).collection,
+      value: await readPart(storage, entry.part, entry.slot),
+    })),
+  );
+  const readable = attempts.filter(({ value }) => value);
+  const others = readable.filter(({ collection }) => collection !== 'trips');
+  const withShifts = reinstate(book, others);
+
+  // A trip without a shift waits while any shifts are unread; otherwise its shift was deleted.
+  const hasShift = (trip) => findById(withShifts.shifts, trip.shiftId);
+  const shiftsAreMissing = attempts.some(
+    ({ collection, value }) => collection === 'shifts' && !value,
+  );
+  const trips = readable
+    .filter(
+      ({ collection, value }) =>
+        collection === 'trips' && (!shiftsAreMissing || value.every(hasShift)),
+    )
+    .map((attempt) => ({ ...attempt, value: attempt.value.filter(hasShift) }));
+
+  return {
+    book: reinstate(withShifts, trips),
+    recovered: [...others, ...trips].map(({ entry }) => entry),
+  };
+}
