@@ -1,0 +1,93 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { MARK_LOOKS } from '../constants/icons';
+import { GAP, GRID_TEXT_GROWTH, RADIUS, TOUCH_TARGET } from '../constants/theme';
+import { useWording } from '../contexts/WordingContext';
+import { dayOf } from '../domain/dates';
+import { Icon } from './Icon';
+import { Tap } from './Tap';
+import { Text } from './Text';
+
+const EDGE_WIDTH = 3;
+
+/** A day's number over its total or its plan. `edge` is 'start' or 'end' on a period's border. */
+export const DayCell = memo(function DayCell({
+  date,
+  revenue,
+  mark,
+  edge,
+  isToday,
+  isTinted,
+  isMuted,
+  onPress,
+}) {
+  const { colors } = useTheme();
+  const { t, format } = useWording();
+  const hasRevenue = revenue !== null;
+  const Frame = onPress ? Tap : View;
+
+  const name = [
+    format.date(date, 'spoken'),
+    isToday && t('common.today'),
+    hasRevenue ? format.money(revenue) : mark && t(`mark.${mark}`),
+    edge && t(`calendar.${edge}`),
+  ];
+
+  return (
+    <Frame
+      accessible
+      aria-label={name.filter(Boolean).join(', ')}
+      style={[
+        styles.cell,
+        styles[edge],
+        { borderColor: colors.primary },
+        isTinted && { backgroundColor: colors.primaryContainer },
+      ]}
+      {...(onPress ? { onPress: () => onPress(date) } : { role: 'img' })}
+    >
+      {isToday && <View style={[styles.todayRing, { borderColor: colors.onSurface }]} />}
+      <Text
+        variant={isToday ? 'labelLarge' : 'bodyMedium'}
+        tone={isMuted ? 'onSurfaceVariant' : 'onSurface'}
+        maxFontSizeMultiplier={GRID_TEXT_GROWTH}
+      >
+        {dayOf(date)}
+      </Text>
+      {hasRevenue ? (
+        <Text
+          variant="labelMedium"
+          tone="primary"
+          centered
+          maxFontSizeMultiplier={GRID_TEXT_GROWTH}
+        >
+          {format.shortMoney(revenue)}
+        </Text>
+      ) : (
+        mark && <Icon name={MARK_LOOKS[mark].icon} tone={MARK_LOOKS[mark].tone} size="small" />
+      )}
+    </Frame>
+  );
+});
+
+const styles = StyleSheet.create({
+  cell: {
+    flex: 1,
+    minHeight: TOUCH_TARGET + GAP.xs,
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: 2,
+    paddingVertical: GAP.xs + 2,
+  },
+  start: {
+    borderLeftWidth: EDGE_WIDTH,
+    borderTopLeftRadius: RADIUS.card,
+    borderBottomLeftRadius: RADIUS.card,
+  },
+  end: {
+    borderRightWidth: EDGE_WIDTH,
+    borderTopRightRadius: RADIUS.card,
+    borderBottomRightRadius: RADIUS.card,
+  },
+  todayRing: { position: 'absolute', inset: 1, borderWidth: 2, borderRadius: RADIUS.control },
+});

@@ -1,0 +1,60 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { GAP, RADIUS } from '../constants/theme';
+import { IconButton } from './Button';
+import { layout } from './layout';
+import { Tap } from './Tap';
+import { Text } from './Text';
+
+const TONE = 'onPrimaryContainer';
+
+/** A tinted banner that steps back and forth. With `onJump`, its title is a button too. */
+export function Pager({ title, subtitle, previousLabel, nextLabel, jumpLabel, onStep, onJump }) {
+  const { colors } = useTheme();
+  const words = (
+    <>
+      <Text variant="titleMedium" tone={TONE} centered>
+        {title}
+      </Text>
+      {subtitle && (
+        <Text variant="bodyMedium" tone={TONE} centered>
+          {subtitle}
+        </Text>
+      )}
+    </>
+  );
+
+  return (
+    <View style={[styles.banner, { backgroundColor: colors.primaryContainer }]}>
+      <IconButton
+        icon="chevron-left"
+        tone={TONE}
+        label={previousLabel}
+        onPress={() => onStep(-1)}
+      />
+      {onJump ? (
+        <Tap
+          onPress={onJump}
+          aria-label={`${jumpLabel}, ${title}, ${subtitle}`}
+          style={layout.fill}
+        >
+          {words}
+        </Tap>
+      ) : (
+        <View aria-live="polite" style={layout.fill}>
+          {words}
+        </View>
+      )}
+      <IconButton icon="chevron-right" tone={TONE} label={nextLabel} onPress={() => onStep(1)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: GAP.xs,
+    borderRadius: RADIUS.card,
+  },
+});

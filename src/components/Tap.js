@@ -1,0 +1,20 @@
+import { Pressable, StyleSheet } from 'react-native';
+import { TOUCH_TARGET } from '../constants/theme';
+
+/** Anything tappable: big enough for a thumb, and dimmed while pressed. */
+export function Tap({ role = 'button', style, disabled, onPress, ...props }) {
+  return (
+    <Pressable
+      role={role}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.target, style, (pressed || disabled) && styles.dimmed]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  dimmed: { opacity: 0.5 },
+});

@@ -1,0 +1,63 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { GAP, RADIUS } from '../constants/theme';
+import { useCardWidth } from '../hooks/useCardWidth';
+import { Tap } from './Tap';
+import { Hint, Text } from './Text';
+
+/**
+ * A figure over its label. Two share a row until a figure needs more room. `phrase` stands in
+ * where there are words instead of a figure.
+ */
+export function Tile({ label, value, phrase, caption, tone = 'primary', onPress }) {
+  const { colors } = useTheme();
+  const words = { maxWidth: (useCardWidth() - GAP.sm) / 2 - 2 * GAP.xs - 2 };
+  const Frame = onPress ? Tap : View;
+  const paint = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
+
+  return (
+    <Frame
+      accessible
+      aria-label={[label, value, phrase, caption].filter(Boolean).join(', ')}
+      style={[styles.tile, paint]}
+      {...(onPress ? { onPress } : { role: 'group' })}
+    >
+      {value && (
+        <Text variant="titleLarge" tone={tone} centered>
+          {value}
+        </Text>
+      )}
+      {phrase && (
+        <Text variant="titleSmall" tone={tone} centered style={[styles.phrase, words]}>
+          {phrase}
+        </Text>
+      )}
+      <Hint centered style={words}>
+        {label}
+      </Hint>
+      {caption && (
+        <Hint variant="bodySmall" centered style={words}>
+          {caption}
+        </Hint>
+      )}
+    </Frame>
+  );
+}
+
+export const Tiles = ({ children }) => <View style={styles.tiles}>{children}</View>;
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.sm },
+  tile: {
+    flexGrow: 1,
+    minWidth: '48%',
+    maxWidth: '100%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: GAP.xs,
+    paddingVertical: GAP.sm,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+  },
+  phrase: { paddingVertical: GAP.xs },
+});

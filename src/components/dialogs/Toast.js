@@ -1,0 +1,36 @@
+import { StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { COLUMN_WIDTH, TOUCH_TARGET } from '../../constants/theme';
+import { useDialogs } from '../../contexts/DialogContext';
+import { useWording } from '../../contexts/WordingContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+
+const SHOWN_MS = { plain: 4000, withUndo: 12_000 };
+// Above the tab bar and a screen's footer, so that it covers no main action.
+const CLEARANCE = 156;
+
+export function Toast({ message, onUndo }) {
+  const { t } = useWording();
+  const dialogs = useDialogs();
+  const dismiss = () => dialogs.toast(null);
+  useAnnouncement(message);
+
+  return (
+    <Snackbar
+      visible
+      duration={onUndo ? SHOWN_MS.withUndo : SHOWN_MS.plain}
+      onDismiss={dismiss}
+      onIconPress={dismiss}
+      iconAccessibilityLabel={t('common.dismiss')}
+      action={onUndo && { label: t('common.undo'), onPress: onUndo, contentStyle: styles.undo }}
+      wrapperStyle={styles.wrapper}
+    >
+      {message}
+    </Snackbar>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapper: { bottom: CLEARANCE, maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  undo: { minHeight: TOUCH_TARGET },
+});

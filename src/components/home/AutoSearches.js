@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { GAP, RADIUS } from '../../constants/theme';
+import { useWording } from '../../contexts/WordingContext';
+import { searchTitle } from '../../i18n/phrases';
+import { Card } from '../Card';
+import { Chip, ChipRow } from '../Chip';
+import { Hint, Text } from '../Text';
+
+const SearchChip = memo(function SearchChip({ search }) {
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const wording = useWording();
+  const { t, format } = wording;
+  const { id, criteria, lastCount, unseen } = search;
+
+  return (
+    <Chip
+      icon="magnify"
+      label={searchTitle(wording, search)}
+      onPress={() => navigation.navigate('Search', { request: { id, criteria } })}
+    >
+      <Hint>{format.number(lastCount ?? 0)}</Hint>
+      {unseen > 0 && (
+        <Text
+          variant="labelMedium"
+          tone="onTertiary"
+          style={[styles.badge, { backgroundColor: colors.tertiary }]}
+        >
+          {t('home.unseen', { count: unseen })}
+        </Text>
+      )}
+    </Chip>
+  );
+});
+
+export const AutoSearches = memo(function AutoSearches({ savedSearches }) {
+  const { t } = useWording();
+  const automatic = savedSearches.filter((search) => search.auto);
+  return (
+    automatic.length > 0 && (
+      <Card title={t('home.autoSearches')}>
+        <ChipRow>
+          {automatic.map((search) => (
+            <SearchChip key={search.id} search={search} />
+          ))}
+        </ChipRow>
+      </Card>
+    )
+  );
+});
+
+const styles = StyleSheet.create({
+  badge: { paddingHorizontal: GAP.sm, paddingVertical: 2, borderRadius: RADIUS.card },
+});

@@ -1,0 +1,120 @@
+import { useState } from 'react';
+import { Divider } from 'react-native-paper';
+import { useLogbook } from '../../contexts/LogbookContext';
+import { useWording } from '../../contexts/WordingContext';
+import { endedShiftsIn } from '../../domain/book/lookups';
+import { expensesIn, showsEarnings } from '../../domain/earnings';
+import { stepPeriod, yearOf } from '../../domain/periods';
+import { useExport } from '../../hooks/useExport';
+import { joinFacts } from '../../i18n/wording';
+import { Button, ButtonRow } from '../Button';
+import { Choices } from '../Chip';
+import { DateInput } from '../fields/DateField';
+import { FieldError, FieldPair } from '../fields/FieldFrame';
+import { optionsOf } from '../options';
+import { SwitchRow } from '../Row';
+import { Sheet } from '../Sheet';
+import { Hint } from '../Text';
+
+export function ExportSheet({ period, today, onClose }) {
+  const { book, isLoaded } = useLogbook();
+  const { t, format } = useWording();
+  const { settings } = book;
+  const [choice, setChoice] = useState('period');
+  const [custom, setCustom] = useState(period);
+  const [withTrips, setWithTrips] = useState(true);
+
+  const ranges = {
+    period,
+    lastPeriod: stepPeriod(period, -1),
+    year: yearOf(today, settings.yearStart),
+    custom,
+  };
+  const range = ranges[choice];
+  const { busyWith, print, sharePdf, shareCsv } = useExport(range, withTrips);
+  const shiftCount = endedShiftsIn(book, range).length;
+  const isEmpty = isLoaded && shiftCount === 0;
+  const hasExpenses = expensesIn(book, range).length > 0;
+  const tables = [
+    { table: 'shifts', isBlocked: isEmpty },
+    { table: 'trips', isBlocked: isEmpty },
+    settings.tracked.includes('expenses') && {
+      table: 'expenses',
+      isBlocked: isEmpty && !hasExpenses,
+    },
+    showsEarnings(settings) && { table: 'periods', isBlocked: isEmpty && !hasExpenses },
+  ].filter(Boolean);
+
+  const dateInput = (edge, label) => (
+    <DateInput
+      isPaired
+      label={label}
+      value={custom[edge]}
+      onChange={(date) => setCustom({ ...custom, [edge]: date })}
+    />
+  );
+
+  return (
+    <Sheet title={t('export.title')} onClose={onClose}>
+      <Choices
+        label={t('export.range')}
+        options={optionsOf(t, 'range', Object.keys(ranges))}
+        chosen={choice}
+        onChoose={setChoice}
+      />
+      {choice === 'custom' && (
+        <FieldPair>
+          {dateInput('start', t('export.from'))}
+          {dateInput('end', t('export.to'))}
+        </FieldPair>
+      )}
+      <Hint>
+        {joinFacts(
+          format.range(range, 'dayInYear'),
+          isLoaded && t('count.shifts', { count: shiftCount }),
+        )}
+      </Hint>
+      {isEmpty && (
+        <FieldError
+          message={t(range.start > range.end ? 'fieldError.endBeforeStart' : 'refusal.emptyRange')}
+        />
+      )}
+      <SwitchRow title={t('export.withTrips')} isOn={withTrips} onToggle={setWithTrips} />
+      <ButtonRow>
+        <Button
+          kind="outlined"
+          grows
+          icon="printer"
+          label={t('export.print')}
+          disabled={isEmpty}
+          isBusy={busyWith === 'print'}
+          onPress={print}
+        />
+        <Button
+          kind="filled"
+          grows
+          icon="share-variant"
+          label={t('export.share')}
+          disabled={isEmpty}
+          isBusy={busyWith === 'pdf'}
+          onPress={sharePdf}
+        />
+      </ButtonRow>
+      <Divider />
+      <Hint>{t('export.csvHint')}</Hint>
+      <ButtonRow>
+        {tables.map(({ table, isBlocked }) => (
+          <Button
+            key={table}
+            kind="tonal"
+            grows
+            label={t('export.csv', { table: t(`export.table.${table}`) })}
+            disabled={isBlocked}
+            isBusy={busyWith === table}
+            onPress={() => shareCsv(table)}
+          />
+        ))}
+      </ButtonRow>
+    </Sheet>
+  );
+}

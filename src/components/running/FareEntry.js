@@ -1,0 +1,115 @@
+import { memo } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GAP, RADIUS, TOUCH_TARGET } from '../../constants/theme';
+import { useWording } from '../../contexts/WordingContext';
+import { timeBefore } from '../../domain/runningShift';
+import { useFareEntry } from '../../hooks/useFareEntry';
+import { IconButton } from '../Button';
+import { Choices } from '../Chip';
+import { layout } from '../layout';
+import { fareSourceOptions } from '../options';
+import { Tap } from '../Tap';
+import { Text } from '../Text';
+import { Keypad } from './Keypad';
+
+// Below this, the optional chips move under the keypad so that the keys need no scrolling.
+const ROOMY_HEIGHT = 700;
+
+const TripChips = memo(function TripChips({ places, fareSource, pickupPlace, onToggle }) {
+  const { t } = useWording();
+  // A chosen place stays in view when the likely ones change with the clock.
+  const offered = [...new Set([...places, pickupPlace])].filter(Boolean);
+  return (
+    <View>
+      <Choices
+        scrolls
+        name={t('trip.fareSource')}
+        options={fareSourceOptions(t)}
+        chosen={fareSource}
+        onChoose={(source) => onToggle('fareSource', source)}
+      />
+      {offered.length > 0 && (
+        <Choices
+          scrolls
+          name={t('trip.pickupPlace')}
+          options={offered.map((place) => ({
+            value: place,
+            label: place,
+            icon: 'map-marker-outline',
+          }))}
+          chosen={pickupPlace}
+          onChoose={(place) => onToggle('pickupPlace', place)}
+        />
+      )}
+    </View>
+  );
+});
+
+export function FareEntry({ shiftId, now, places }) {
+  const { colors } = useTheme();
+  const { t, format } = useWording();
+  const insets = useSafeAreaInsets();
+  const { height, fontScale } = useWindowDimensions();
+  const isRoomy = height - insets.top - insets.bottom >= ROOMY_HEIGHT * Math.sqrt(fontScale);
+  const entry = useFareEntry(shiftId);
+  const time = format.time(timeBefore(now, entry.minutesBack));
+
+  const chips = (
+    <TripChips
+      places={places}
+      fareSource={entry.fareSource}
+      pickupPlace={entry.pickupPlace}
+      onToggle={entry.toggle}
+    />
+  );
+
+  return (
+    <View style={styles.entry}>
+      {isRoomy && chips}
+      <View
+        style={[styles.meter, { backgroundColor: colors.surface, borderColor: colors.outline }]}
+      >
+        <IconButton
+          icon="rewind-5"
+          tone="primary"
+          label={t('running.stepBack')}
+          onPress={entry.stepBack}
+        />
+        <Tap aria-label={t('running.pickupAt', { time })} onPress={entry.backToNow}>
+          <Text variant="titleMedium" tone={entry.minutesBack ? 'tertiary' : 'onSurface'}>
+            {time}
+          </Text>
+        </Tap>
+        <Text
+          variant="headlineMedium"
+          tone={entry.digits ? 'onSurface' : 'onSurfaceVariant'}
+          role="status"
+          aria-live="polite"
+          style={[layout.pushRight, layout.shrink]}
+        >
+          {format.money(entry.fare)}
+        </Text>
+      </View>
+      <Keypad
+        keyHeight={isRoomy ? TOUCH_TARGET + GAP.md : TOUCH_TARGET}
+        onKey={entry.pressKey}
+        onAdd={entry.add}
+      />
+      {!isRoomy && chips}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  entry: { gap: GAP.xs },
+  meter: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingRight: GAP.sm + GAP.xs,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+  },
+});

@@ -1,0 +1,82 @@
+import { useEffect, useEffectEvent } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useWording } from '../../contexts/WordingContext';
+import { valueSoFar } from '../../domain/entry/fieldRules';
+import { filtersAsTyped, filtersForm } from '../../domain/entry/searchForm';
+import { NO_CRITERIA } from '../../domain/search/matching';
+import { useEntryForm, useFieldRules } from '../../hooks/useEntryForm';
+import { Button, ButtonRow } from '../Button';
+import { ChoiceField } from '../fields/ChoiceFields';
+import { DateField } from '../fields/DateField';
+import { FieldPair } from '../fields/FieldFrame';
+import { AmountField } from '../fields/NumberFields';
+import { TextField } from '../fields/TextField';
+import { TimeField } from '../fields/TimeField';
+import { fareSourceOptions, weekdayOptions } from '../options';
+import { Sheet } from '../Sheet';
+import { Hint } from '../Text';
+
+/** Filters apply as they are typed, whenever they all make sense. */
+export function FiltersSheet({ criteria, countLabel, onChange, onClose }) {
+  const wording = useWording();
+  const rules = useFieldRules();
+  const { t, write } = wording;
+  const form = useEntryForm(filtersForm, filtersAsTyped(criteria, write));
+
+  const apply = useEffectEvent((values) => {
+    const filters = valueSoFar(filtersForm(rules), values);
+    if (!filters) return;
+    form.clearErrors();
+    onChange(filters);
+  });
+  useEffect(
+    () => form.subscribe({ formState: { values: true }, callback: ({ values }) => apply(values) }),
+    [form],
+  );
+
+  const footer = (
+    <>
+      <Hint centered>{countLabel}</Hint>
+      <ButtonRow>
+        <Button
+          kind="outlined"
+          grows
+          label={t('common.clear')}
+          onPress={() => form.reset(filtersAsTyped(NO_CRITERIA, write))}
+        />
+        <Button kind="filled" grows label={t('common.done')} onPress={form.handleSubmit(onClose)} />
+      </ButtonRow>
+    </>
+  );
+
+  return (
+    <Sheet title={t('search.filters')} onClose={onClose} footer={footer}>
+      <FormProvider {...form}>
+        <ChoiceField
+          name="weekdays"
+          label={t('search.weekdays')}
+          options={weekdayOptions(wording)}
+        />
+        <FieldPair>
+          <TimeField name="timeFrom" label={t('search.timeFrom')} next="timeTo" isPaired />
+          <TimeField name="timeTo" label={t('search.timeTo')} isPaired />
+        </FieldPair>
+        <FieldPair>
+          <AmountField name="amountMin" label={t('search.amountMin')} next="amountMax" isPaired />
+          <AmountField name="amountMax" label={t('search.amountMax')} isPaired />
+        </FieldPair>
+        <TextField name="pickupPlace" label={t('trip.pickupPlace')} />
+        <ChoiceField
+          name="fareSource"
+          label={t('trip.fareSource')}
+          options={fareSourceOptions(t)}
+          isOptional
+        />
+        <FieldPair>
+          <DateField name="dateFrom" label={t('search.dateFrom')} isOptional isPaired />
+          <DateField name="dateTo" label={t('search.dateTo')} isOptional isPaired />
+        </FieldPair>
+      </FormProvider>
+    </Sheet>
+  );
+}

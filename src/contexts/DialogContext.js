@@ -1,0 +1,62 @@
+import { useMemo, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { guardedContext } from './guardedContext';
+
+const [ShownContext, useShownDialogs] = guardedContext('ShownDialogs');
+const [DialogContext, useDialogs] = guardedContext('Dialogs');
+export { useDialogs, useShownDialogs };
+
+export function DialogProvider({ children }) {
+  const [questions, setQuestions] = useState([]);
+  const [toast, setToast] = useState(null);
+  const [progress, setProgress] = useState(null);
+
+  const dialogs = useMemo(
+    () => ({
+      /**
+       * Shows { title, message, choices: [{ label, value, kind }], isRequired }.
+       * Resolves to the chosen value, or to undefined when it is dismissed.
+       */
+      ask: (question) =>
+        new Promise((resolve) => {
+          const asked = {
+            ...question,
+            answer(value) {
+              setQuestions((waiting) => waiting.filter((other) => other !== asked));
+              resolve(value);
+            },
+          };
+          // Paper's dialog would sit under the keyboard.
+          Keyboard.dismiss();
+          setQuestions((waiting) => [...waiting, asked]);
+        }),
+
+      /** Shows { message, onUndo }, or with null takes the message down. */
+      toast: (next) => setToast((last) => next && { ...next, serial: (last?.serial ?? 0) + 1 }),
+
+      /** Blocks the screen while `job(onProgress)` runs. */
+      async during(title, job) {
+        setProgress({ title, percent: 0 });
+        try {
+          return await job((fraction) => {
+            const percent = Math.floor(fraction * 100);
+            setProgress((shown) => (shown && percent > shown.percent ? { title, percent } : shown));
+          });
+        } finally {
+          setProgress(null);
+        }
+      },
+    }),
+    [],
+  );
+  const shown = useMemo(
+    () => ({ question: questions[0], toast, progress }),
+    [questions, toast, progress],
+  );
+
+  return (
+    <DialogContext value={dialogs}>
+      <ShownContext value={shown}>{children}</ShownContext>
+    </DialogContext>
+  );
+}

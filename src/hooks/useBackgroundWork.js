@@ -1,0 +1,30 @@
+import { useCallback, useEffect } from 'react';
+import { useLogbook, useLogbookActions } from '../contexts/LogbookContext';
+import { useServices } from '../contexts/ServicesContext';
+import { useAttempt } from './useAttempt';
+import { useOnForeground } from './useClock';
+
+// Long enough for Home to be drawn first.
+const HEAD_START_MS = 250;
+
+/** Reads the older months behind Home, and runs the automatic searches on each foreground. */
+export function useBackgroundWork() {
+  const { isLoaded } = useLogbook();
+  const actions = useLogbookActions();
+  const { files } = useServices();
+  const { attempt } = useAttempt();
+
+  const catchUp = useCallback(() => attempt(actions.runAutoSearches), [attempt, actions]);
+  useOnForeground(catchUp);
+
+  // Also after a restore is undone, which leaves months to read again.
+  useEffect(() => {
+    const timer = setTimeout(catchUp, HEAD_START_MS);
+    return () => clearTimeout(timer);
+  }, [catchUp, isLoaded]);
+
+  useEffect(() => {
+    const timer = setTimeout(files.clearOldExports, HEAD_START_MS);
+    return () => clearTimeout(timer);
+  }, [files]);
+}

@@ -1,0 +1,71 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useServices } from '../contexts/ServicesContext';
+import { NONE } from '../domain/lists';
+import { useAttempt } from './useAttempt';
+import { useEntryForm } from './useEntryForm';
+import { useOneAtATime } from './useOneAtATime';
+
+/**
+ * What every full-screen editor does: it keeps a draft that outlives a kill, asks before input is
+ * thrown away, and saves once however often Save is tapped.
+ */
+export function useEditor(schemaOf, initialValues, unsavedTrips = NONE) {
+  const navigation = useNavigation();
+  const { name, params: { draft, ...params } = {} } = useRoute();
+  const { drafts } = useServices();
+  const { confirmDiscard } = useAttempt();
+  const oneAtATime = useOneAtATime();
+
+  const [untouched] = useState(initialValues);
+  const form = useEntryForm(schemaOf, draft?.values ?? untouched);
+  const isFinished = useRef(false);
+
+  const unsavedInput = useEffectEvent(() => {
+    const values = form.getValues();
+    const isChanged = Object.keys(untouched).some(
+      (field) => JSON.stringify(values[field]) !== JSON.stringify(untouched[field]),
+    );
+    return !isFinished.current && (isChanged || unsavedTrips.length)
+      ? { values, unsavedTrips }
+      : null;
+  });
+
+  const keepDraft = useEffectEvent(() => {
+    if (!isFinished.current) drafts.keep({ name, params, input: unsavedInput() });
+  });
+  useEffect(() => {
+    keepDraft();
+    return form.subscribe({ formState: { values: true }, callback: () => keepDraft() });
+  }, [form, unsavedTrips]);
+
+  const beforeLeaving = useEffectEvent(async (event) => {
+    if (!unsavedInput()) {
+      isFinished.current = true;
+      drafts.drop(name);
+      return;
+    }
+    event.preventDefault();
+    if (await confirmDiscard()) {
+      isFinished.current = true;
+      navigation.dispatch(event.data.action);
+    }
+  });
+  useEffect(
+    () => navigation.addListener('beforeRemove', (event) => beforeLeaving(event)),
+    [navigation],
+  );
+
+  /** Runs `job`, and moves on if it resolves to true. */
+  const finishWith = (job, moveOn = navigation.goBack) =>
+    oneAtATime(async () => {
+      if (isFinished.current || !(await job())) return;
+      isFinished.current = true;
+      moveOn();
+    });
+
+  const submit = (save, moveOn) =>
+    form.handleSubmit((values) => finishWith(() => save(values), moveOn))();
+
+  return { form, submit, finishWith };
+}

@@ -1,0 +1,62 @@
+import { useCallback, useRef, useState } from 'react';
+import { v4 as newId } from 'uuid';
+import { useLogbookActions } from '../contexts/LogbookContext';
+import { useWording } from '../contexts/WordingContext';
+import { fromMajorText } from '../domain/money';
+import { afterKey, timeBefore } from '../domain/runningShift';
+import { useAttempt } from './useAttempt';
+
+const BLANK = { digits: '', minutesBack: 0, fareSource: null, pickupPlace: null };
+const STEP_MINUTES = 5;
+
+/** The fare being keyed in. Its handlers never change, so a key press does not redraw the keypad. */
+export function useFareEntry(shiftId) {
+  const actions = useLogbookActions();
+  const { scale } = useWording();
+  const { attempt } = useAttempt();
+  const [entry, setEntry] = useState(BLANK);
+  const latest = useRef(BLANK);
+
+  const update = useCallback((changesTo) => {
+    latest.current = { ...latest.current, ...changesTo(latest.current) };
+    setEntry(latest.current);
+  }, []);
+
+  const pressKey = useCallback(
+    (key) => update(({ digits }) => ({ digits: afterKey(digits, key) })),
+    [update],
+  );
+  const toggle = useCallback(
+    (field, value) => update((current) => ({ [field]: current[field] === value ? null : value })),
+    [update],
+  );
+
+  // The keypad clears at once, so that a double tap adds one fare and the next can be typed.
+  const add = useCallback(async () => {
+    const entered = latest.current;
+    if (!entered.digits) return;
+    update(() => BLANK);
+
+    const isStored = await attempt(() =>
+      actions.saveTrip({
+        id: newId(),
+        shiftId,
+        pickupTime: timeBefore(new Date(), entered.minutesBack),
+        pickupPlace: entered.pickupPlace,
+        fareSource: entered.fareSource ?? 'hail',
+        fare: fromMajorText(entered.digits, scale),
+      }),
+    );
+    if (!isStored) update(() => entered);
+  }, [actions, attempt, scale, shiftId, update]);
+
+  return {
+    ...entry,
+    fare: fromMajorText(entry.digits || '0', scale),
+    pressKey,
+    toggle,
+    add,
+    stepBack: () => update(({ minutesBack }) => ({ minutesBack: minutesBack + STEP_MINUTES })),
+    backToNow: () => update(() => ({ minutesBack: 0 })),
+  };
+}

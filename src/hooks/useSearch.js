@@ -1,0 +1,50 @@
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useLogbook, useLogbookActions } from '../contexts/LogbookContext';
+import { NO_CRITERIA, searchBook } from '../domain/search/matching';
+import { useAttempt } from './useAttempt';
+import { useNavigation } from '@react-navigation/native';
+
+/** The criteria in force and what they find. `request` is a saved search that Home has opened. */
+export function useSearch(request) {
+  const navigation = useNavigation();
+  const { book, isLoaded } = useLogbook();
+  const actions = useLogbookActions();
+  const { attempt } = useAttempt();
+  const { shifts, trips, scale } = book;
+  const [state, setState] = useState({ criteria: NO_CRITERIA, kind: 'all', scale, request: null });
+
+  if (request && request !== state.request) {
+    setState({ criteria: request.criteria, kind: request.kind ?? 'all', scale, request });
+  } else if (scale !== state.scale) {
+    // Amounts set at another scale would mean something else now.
+    setState({
+      ...state,
+      criteria: { ...state.criteria, amountMin: null, amountMax: null },
+      scale,
+    });
+  }
+
+  useEffect(() => {
+    if (!request) return;
+    navigation.setParams({ request: undefined });
+    if (request.id) attempt(() => actions.markSearchSeen(request.id));
+  }, [request, navigation, attempt, actions]);
+
+  // The search bar answers first, and the list follows.
+  const listed = useDeferredValue(state.criteria);
+  const found = useMemo(
+    () => (isLoaded ? searchBook({ shifts, trips }, listed) : null),
+    [isLoaded, shifts, trips, listed],
+  );
+
+  const changers = useMemo(
+    () => ({
+      change: (changes) =>
+        setState((last) => ({ ...last, criteria: { ...last.criteria, ...changes } })),
+      narrow: (kind) => setState((last) => ({ ...last, kind })),
+      run: ({ id, criteria }) => navigation.setParams({ request: { id, criteria } }),
+    }),
+    [navigation],
+  );
+  return { criteria: state.criteria, kind: state.kind, found, ...changers };
+}

@@ -1,0 +1,63 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { Icon } from '../components/Icon';
+import { layout } from '../components/layout';
+import { Tap } from '../components/Tap';
+import { Text } from '../components/Text';
+import { GAP, GRID_TEXT_GROWTH } from '../constants/theme';
+import { useWording } from '../contexts/WordingContext';
+
+const ICONS = {
+  Home: 'home',
+  Calendar: 'calendar-month',
+  Search: 'text-box-search',
+  Reports: 'chart-box',
+  Settings: 'cog',
+};
+
+const TabButton = memo(function TabButton({ name, isActive, onOpen }) {
+  const { t } = useWording();
+  const tone = isActive ? 'primary' : 'onSurfaceVariant';
+  return (
+    <Tap role="tab" aria-selected={isActive} onPress={() => onOpen(name)} style={styles.tab}>
+      <Icon name={isActive ? ICONS[name] : `${ICONS[name]}-outline`} tone={tone} />
+      <Text variant="labelSmall" tone={tone} centered maxFontSizeMultiplier={GRID_TEXT_GROWTH}>
+        {t(`tab.${name}`)}
+      </Text>
+    </Tap>
+  );
+});
+
+/** As tall as its labels need. The stock bar has a fixed height, which cuts off Japanese ones. */
+export function TabBar({ state, navigation, insets }) {
+  const { colors } = useTheme();
+  const paint = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
+
+  return (
+    <View style={[styles.bar, paint, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={[layout.column, styles.tabs]}>
+        {state.routes.map(({ name }, index) => (
+          <TabButton
+            key={name}
+            name={name}
+            isActive={index === state.index}
+            onOpen={navigation.navigate}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderTopWidth: StyleSheet.hairlineWidth },
+  tabs: { flexDirection: 'row' },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '15%',
+    alignItems: 'center',
+    paddingVertical: GAP.xs + 2,
+  },
+});

@@ -1,0 +1,60 @@
+import { Button, ButtonRow } from '../components/Button';
+import { Card } from '../components/Card';
+import { DamageNotice } from '../components/DamageNotice';
+import { EmptyState } from '../components/EmptyState';
+import { AutoSearches } from '../components/home/AutoSearches';
+import { BackupNudge } from '../components/home/BackupNudge';
+import { HomeActions } from '../components/home/HomeActions';
+import { PeriodCard } from '../components/home/PeriodCard';
+import { RecentShifts } from '../components/home/RecentShifts';
+import { WeekCard } from '../components/home/WeekCard';
+import { RunningShift } from '../components/running/RunningShift';
+import { Screen } from '../components/Screen';
+import { useLogbook } from '../contexts/LogbookContext';
+import { useWording } from '../contexts/WordingContext';
+import { likelyShiftDate } from '../domain/days';
+import { timeOf } from '../domain/times';
+import { useToday } from '../hooks/useClock';
+import { useHomeFigures } from '../hooks/useHomeFigures';
+import { useOpenEditor } from '../hooks/useOpenEditor';
+
+export function HomeScreen() {
+  const { book } = useLogbook();
+  const { t } = useWording();
+  const open = useOpenEditor();
+  const today = useToday();
+  const { figures, forecast, target, running, week, recent, needsBackup } = useHomeFigures(today);
+
+  const newShift = () => open.shift({ date: likelyShiftDate(book, today, timeOf(new Date())) });
+
+  const runningActions = (
+    <ButtonRow>
+      <Button kind="outlined" grows label={t('shift.new')} onPress={newShift} />
+      <Button kind="filled" grows label={t('running.end')} onPress={() => open.shift(running)} />
+    </ButtonRow>
+  );
+
+  // The key returns to the top as a shift starts or ends. While one runs, the keypad has the
+  // title's room.
+  return (
+    <Screen
+      key={running?.id}
+      isTab
+      title={running ? undefined : t('app.name')}
+      footer={running ? runningActions : <HomeActions onNewShift={newShift} />}
+    >
+      {running && <RunningShift shift={running} target={target} />}
+      <DamageNotice />
+      {!running && recent.length === 0 && (
+        <Card>
+          <EmptyState icon="taxi" message={t('home.empty')} />
+        </Card>
+      )}
+      <PeriodCard figures={figures} forecast={forecast} today={today} />
+      <WeekCard days={week} today={today} target={running ? null : target} />
+      {needsBackup && <BackupNudge />}
+      <AutoSearches savedSearches={book.savedSearches} />
+      {recent.length > 0 && <RecentShifts shifts={recent} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import { FormProvider } from 'react-hook-form';
+import { Card } from '../components/Card';
+import { TextField } from '../components/fields/TextField';
+import { Notice } from '../components/Notice';
+import { SafetyReminder } from '../components/Safety';
+import { DetailsCard } from '../components/shift/DetailsCard';
+import { ExpensesCard } from '../components/shift/ExpensesCard';
+import { TakingsCard } from '../components/shift/TakingsCard';
+import { TripsCard } from '../components/shift/TripsCard';
+import { WhenCard } from '../components/shift/WhenCard';
+import { EditorScreen } from '../components/StackedScreen';
+import { useLogbook } from '../contexts/LogbookContext';
+import { useWording } from '../contexts/WordingContext';
+import { useShiftEditor } from '../hooks/useShiftEditor';
+
+export function ShiftEditorScreen({ route: { params } }) {
+  const { settings } = useLogbook().book;
+  const { t, format } = useWording();
+  const { form, stored, trips, needsEndTime, save, remove } = useShiftEditor(params);
+  const storedTitle = stored?.running ? 'running.end' : 'shift.edit';
+
+  return (
+    <EditorScreen
+      title={t(stored ? storedTitle : 'shift.new')}
+      underTitle={<SafetyReminder />}
+      onSave={save}
+      onDelete={stored && remove}
+    >
+      {needsEndTime && (
+        <Notice
+          kind="warning"
+          icon="clock-alert-outline"
+          message={t('running.forgotten', { date: format.date(stored.date, 'dayOfWeek') })}
+        />
+      )}
+      <FormProvider {...form}>
+        <WhenCard />
+        <TakingsCard isNew={!stored} settings={settings} onSubmit={save} />
+        <TripsCard shiftId={params.id} trips={trips} />
+        {settings.tracked.includes('expenses') && <ExpensesCard />}
+        <Card>
+          <TextField name="notes" label={t('shift.notes')} multiline />
+        </Card>
+        <DetailsCard />
+      </FormProvider>
+    </EditorScreen>
+  );
+}
