@@ -1,3 +1,4 @@
+import { de } from './de';
 import { en } from './en';
 import { ja } from './ja';
 
@@ -5,6 +6,7 @@ import { ja } from './ja';
 export const LANGUAGE_TABLES = {
   en: { name: 'English', load: () => en },
   ja: { name: '日本語', load: () => ja },
+  de: { name: 'Deutsch', load: () => de },
 };
 
 export const LANGUAGE_CODES = Object.keys(LANGUAGE_TABLES);
