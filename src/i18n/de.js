@@ -1,9 +1,15 @@
-import { de as dateLocale } from 'date-fns/locale/de';
+import { de as german } from 'date-fns/locale/de';
+import { enUS } from 'date-fns/locale/en-US';
+
+// AM and PM, as in Intl's German: the time fields do not read date-fns's "nachm.".
+const dateLocale = {
+  ...german,
+  localize: { ...german.localize, dayPeriod: enUS.localize.dayPeriod },
+};
 
 const conventions = {
   dateLocale,
   currency: 'EUR',
-  decimalMark: ',',
   firstWeekday: 1,
   uses24HourClock: true,
   usesPhoneFont: false,

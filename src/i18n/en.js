@@ -3,7 +3,6 @@ import { enUS } from 'date-fns/locale/en-US';
 const conventions = {
   dateLocale: enUS,
   currency: 'USD',
-  decimalMark: '.',
   firstWeekday: 0,
   uses24HourClock: false,
   usesPhoneFont: false,

@@ -1,8 +1,20 @@
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { dateFormats } from './dateFormats';
-import { LANGUAGE_TABLES, supportedLanguage } from './languages';
+import { LANGUAGE_TABLES, primaryTag, supportedLanguage } from './languages';
 import { numberFormats } from './numberFormats';
+
+/**
+ * A phone in the app's language knows how its region writes that language: weeks from Monday in
+ * Britain, 1,234.50 in Mexico.
+ */
+function regionalHabits(language, { languageTags: [phoneTag = ''], region, firstWeekday }) {
+  const primary = primaryTag(language);
+  if (primaryTag(phoneTag) !== primary) return { locale: language };
+  // Intl throws on a malformed region.
+  const hasRegion = /^([A-Z]{2}|\d{3})$/.test(region);
+  return { locale: hasRegion ? `${primary}-${region}` : language, firstWeekday };
+}
 
 /**
  * Everything that puts records into words: `t` for sentences, `format` for values, and `write`
@@ -11,24 +23,22 @@ import { numberFormats } from './numberFormats';
 export function createWording({ language: tag, currency, scale, phone }) {
   const language = supportedLanguage([tag, ...phone.languageTags]);
   const { conventions, strings } = LANGUAGE_TABLES[language].load();
+  const { locale, firstWeekday } = regionalHabits(language, phone);
 
   const i18next = createInstance();
   i18next.init({
-    lng: language,
-    resources: { [language]: { translation: strings } },
+    lng: locale,
+    resources: { [locale]: { translation: strings } },
     initAsync: false,
     // React and the PDF writer escape for themselves.
     interpolation: { escapeValue: false },
   });
-  const t = i18next.getFixedT(language);
+  const t = i18next.getFixedT(locale);
 
-  // A phone in the same language knows the region's week: Monday in Britain, Sunday in the US.
-  const isPhoneLanguage = phone.languageTags[0]?.startsWith(language.slice(0, 2));
-  const firstWeekday = (isPhoneLanguage ? phone.firstWeekday : null) ?? conventions.firstWeekday;
   const is24Hour = phone.uses24HourClock ?? conventions.uses24HourClock;
 
-  const { typedAmount, typedNumber, ...numbers } = numberFormats({
-    language,
+  const { typedAmount, typedNumber, decimalMark, ...numbers } = numberFormats({
+    locale,
     currency,
     scale,
     conventions,
@@ -47,9 +57,9 @@ export function createWording({ language: tag, currency, scale, phone }) {
     language,
     currency,
     scale,
-    firstWeekday,
+    firstWeekday: firstWeekday ?? conventions.firstWeekday,
     is24Hour,
-    decimalMark: conventions.decimalMark,
+    decimalMark,
     usesPhoneFont: conventions.usesPhoneFont,
   };
 }
