@@ -4,9 +4,11 @@ import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { memo, useEffect } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { DialogHost } from './src/components/dialogs/DialogHost';
+import { layout } from './src/components/layout';
 import { DialogProvider } from './src/contexts/DialogContext';
 import { LogbookProvider, useLogbook } from './src/contexts/LogbookContext';
 import { ServicesProvider, useServices } from './src/contexts/ServicesContext';
@@ -30,8 +32,14 @@ const ThemedApp = memo(function ThemedApp({ themeChoice, ...entrance }) {
   return (
     <PaperProvider theme={theme}>
       <StatusBar style={theme.dark ? 'light' : 'dark'} />
-      <Entrance {...entrance} />
-      <DialogHost />
+      {/* One for the whole app: one mounted under an open keyboard would never learn of it. */}
+      <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+        <View style={layout.fill}>
+          <DialogHost>
+            <Entrance {...entrance} />
+          </DialogHost>
+        </View>
+      </KeyboardAvoidingView>
     </PaperProvider>
   );
 });

@@ -2,14 +2,16 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
 const PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
+// A year passes through 0002 and 0020 as it is typed, and takes six digits if nothing bounds it.
+const DATE_BOUNDS = { min: '1900-01-01', max: '2999-12-31' };
 
-function Inline({ mode, value, maximumDate, language, dark, label, onChange }) {
+function Inline({ mode, value, language, dark, label, onChange }) {
   const shown = {
     date: lightFormat(value, PATTERNS.date),
     time: lightFormat(value, PATTERNS.time),
   };
 
-  // Like a phone's picker, it reports no half-typed value and none past the maximum.
+  // Like a phone's picker, it reports no half-typed value.
   const handleChange = ({ target }) => {
     if (!target.validity.valid) return;
     const { date, time } = { ...shown, [mode]: target.value };
@@ -23,19 +25,11 @@ function Inline({ mode, value, maximumDate, language, dark, label, onChange }) {
       aria-label={label}
       lang={language}
       defaultValue={shown[mode]}
-      {...(mode === 'date' && dateBounds(maximumDate))}
+      {...(mode === 'date' && DATE_BOUNDS)}
       onChange={handleChange}
       style={{ ...styles.input, ...(dark ? styles.dark : styles.light) }}
     />
   );
-}
-
-// A year passes through 0002 and 0020 as it is typed, and takes six digits if nothing bounds it.
-function dateBounds(maximumDate) {
-  return {
-    min: '1900-01-01',
-    max: maximumDate ? lightFormat(maximumDate, PATTERNS.date) : '9999-12-31',
-  };
 }
 
 const styles = {

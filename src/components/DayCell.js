@@ -56,6 +56,7 @@ export const DayCell = memo(function DayCell({
       </Text>
       {hasRevenue ? (
         <Text
+          aria-hidden
           variant="labelMedium"
           tone="primary"
           centered

@@ -4,7 +4,7 @@ import { GAP, RADIUS } from '../constants/theme';
 import { IconButton } from './Button';
 import { layout } from './layout';
 import { Tap } from './Tap';
-import { Text } from './Text';
+import { LiveText, Text } from './Text';
 
 const TONE = 'onPrimaryContainer';
 
@@ -13,9 +13,9 @@ export function Pager({ title, subtitle, previousLabel, nextLabel, jumpLabel, on
   const { colors } = useTheme();
   const words = (
     <>
-      <Text variant="titleMedium" tone={TONE} centered>
+      <LiveText variant="titleMedium" tone={TONE} centered>
         {title}
-      </Text>
+      </LiveText>
       {subtitle && (
         <Text variant="bodyMedium" tone={TONE} centered>
           {subtitle}
@@ -41,9 +41,7 @@ export function Pager({ title, subtitle, previousLabel, nextLabel, jumpLabel, on
           {words}
         </Tap>
       ) : (
-        <View aria-live="polite" style={layout.fill}>
-          {words}
-        </View>
+        <View style={layout.fill}>{words}</View>
       )}
       <IconButton icon="chevron-right" tone={TONE} label={nextLabel} onPress={() => onStep(1)} />
     </View>

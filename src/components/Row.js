@@ -1,6 +1,7 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { GAP, TOUCH_TARGET } from '../constants/theme';
+import { Figure } from './Figure';
 import { Icon } from './Icon';
 import { layout } from './layout';
 import { Tap } from './Tap';
@@ -44,7 +45,7 @@ export function SwitchRow({ isOn, onToggle, ...content }) {
       >
         <RowContent {...content} />
       </Pressable>
-      <Switch aria-label={content.title} value={isOn} onValueChange={onToggle} />
+      <Switch accessibilityLabel={content.title} value={isOn} onValueChange={onToggle} />
     </View>
   );
 }
@@ -56,9 +57,9 @@ export function FigureLine({ label, value, isTotal, tone }) {
       <Text variant={isTotal ? 'titleMedium' : 'bodyLarge'} style={layout.shrink}>
         {label}
       </Text>
-      <Text variant={isTotal ? 'titleLarge' : 'titleMedium'} tone={tone} style={layout.pushRight}>
+      <Figure variant={isTotal ? 'titleLarge' : 'titleMedium'} tone={tone} style={layout.pushRight}>
         {value}
-      </Text>
+      </Figure>
     </View>
   );
 }

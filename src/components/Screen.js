@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { memo } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GAP, TOUCH_TARGET } from '../constants/theme';
@@ -50,10 +50,7 @@ export function Screen({
   const clearOfHomeBar = { paddingBottom: isTab ? 0 : insets.bottom };
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[layout.fill, { paddingTop: insets.top, backgroundColor: colors.background }]}
-    >
+    <View style={[layout.fill, { paddingTop: insets.top, backgroundColor: colors.background }]}>
       <Wash />
       {title && <Header title={title} left={left} right={right} />}
       {underTitle && <View style={[layout.column, styles.underTitle]}>{underTitle}</View>}
@@ -79,7 +76,7 @@ export function Screen({
           <View style={[layout.column, styles.footerContent]}>{footer}</View>
         </View>
       )}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

@@ -1,12 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import {
-  BackHandler,
-  KeyboardAvoidingView,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { BackHandler, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Portal, useTheme } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,6 +7,7 @@ import { GAP, RADIUS } from '../constants/theme';
 import { useWording } from '../contexts/WordingContext';
 import { IconButton } from './Button';
 import { layout } from './layout';
+import { useCoverScreen } from './SheetHost';
 import { Text } from './Text';
 
 const RISE = { distance: 120, duration: 200 };
@@ -41,12 +35,11 @@ function Panel({ title, onClose, footer, children }) {
   }));
 
   useBackButton(onClose);
+  useCoverScreen();
   useEffect(() => risen.set(withTiming(1, { duration: RISE.duration })), [risen]);
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      accessibilityViewIsModal
+    <View
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, styles.overlay, { paddingTop: insets.top + GAP.lg }]}
     >
@@ -81,7 +74,7 @@ function Panel({ title, onClose, footer, children }) {
         </ScrollView>
         {footer && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

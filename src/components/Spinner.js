@@ -6,5 +6,7 @@ import { useWording } from '../contexts/WordingContext';
 export function Spinner({ tone = 'primary', ...props }) {
   const { colors } = useTheme();
   const { t } = useWording();
-  return <ActivityIndicator color={colors[tone]} aria-label={t('common.loading')} {...props} />;
+  return (
+    <ActivityIndicator color={colors[tone]} accessibilityLabel={t('common.loading')} {...props} />
+  );
 }

@@ -2,11 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { GAP, RADIUS } from '../constants/theme';
 import { useCardWidth } from '../hooks/useCardWidth';
+import { Figure } from './Figure';
 import { Tap } from './Tap';
 import { Hint, Text } from './Text';
 
 /**
- * A figure over its label. Two share a row until a figure needs more room. `phrase` stands in
+ * A label over its figure. Two share a row until a figure needs more room. `phrase` stands in
  * where there are words instead of a figure.
  */
 export function Tile({ label, value, phrase, caption, tone = 'primary', onPress }) {
@@ -22,19 +23,19 @@ export function Tile({ label, value, phrase, caption, tone = 'primary', onPress 
       style={[styles.tile, paint]}
       {...(onPress ? { onPress } : { role: 'group' })}
     >
+      <Hint centered style={words}>
+        {label}
+      </Hint>
       {value && (
-        <Text variant="titleLarge" tone={tone} centered>
+        <Figure variant="titleLarge" tone={tone} centered>
           {value}
-        </Text>
+        </Figure>
       )}
       {phrase && (
         <Text variant="titleSmall" tone={tone} centered style={[styles.phrase, words]}>
           {phrase}
         </Text>
       )}
-      <Hint centered style={words}>
-        {label}
-      </Hint>
       {caption && (
         <Hint variant="bodySmall" centered style={words}>
           {caption}
@@ -53,7 +54,7 @@ const styles = StyleSheet.create({
     minWidth: '48%',
     maxWidth: '100%',
     alignItems: 'center',
-    justifyContent: 'center',
+    justifyContent: 'flex-start',
     paddingHorizontal: GAP.xs,
     paddingVertical: GAP.sm,
     borderRadius: RADIUS.card,

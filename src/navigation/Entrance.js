@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { Portal } from 'react-native-paper';
+import { SheetHost } from '../components/SheetHost';
 import { UnopenedScreen } from '../screens/UnopenedScreen';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
 import { CrashBoundary } from './CrashBoundary';
@@ -10,7 +10,7 @@ export const Entrance = memo(function Entrance({ trouble, isWelcomed }) {
   if (trouble) return <UnopenedScreen trouble={trouble} />;
   return (
     <CrashBoundary>
-      <Portal.Host>{isWelcomed ? <RootStack /> : <WelcomeScreen />}</Portal.Host>
+      <SheetHost>{isWelcomed ? <RootStack /> : <WelcomeScreen />}</SheetHost>
     </CrashBoundary>
   );
 });

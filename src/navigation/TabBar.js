@@ -1,11 +1,11 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { Icon } from '../components/Icon';
 import { layout } from '../components/layout';
 import { Tap } from '../components/Tap';
 import { Text } from '../components/Text';
-import { GAP, GRID_TEXT_GROWTH } from '../constants/theme';
+import { GAP, GRID_TEXT_GROWTH, TOUCH_TARGET } from '../constants/theme';
 import { useWording } from '../contexts/WordingContext';
 
 const ICONS = {
@@ -16,11 +16,14 @@ const ICONS = {
   Settings: 'cog',
 };
 
+// iOS has no trait for a tab, and would read it as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 const TabButton = memo(function TabButton({ name, isActive, onOpen }) {
   const { t } = useWording();
   const tone = isActive ? 'primary' : 'onSurfaceVariant';
   return (
-    <Tap role="tab" aria-selected={isActive} onPress={() => onOpen(name)} style={styles.tab}>
+    <Tap role={TAB_ROLE} aria-selected={isActive} onPress={() => onOpen(name)} style={styles.tab}>
       <Icon name={isActive ? ICONS[name] : `${ICONS[name]}-outline`} tone={tone} />
       <Text variant="labelSmall" tone={tone} centered maxFontSizeMultiplier={GRID_TEXT_GROWTH}>
         {t(`tab.${name}`)}
@@ -56,7 +59,7 @@ const styles = StyleSheet.create({
   tab: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: '15%',
+    minWidth: TOUCH_TARGET,
     alignItems: 'center',
     paddingVertical: GAP.xs + 2,
   },

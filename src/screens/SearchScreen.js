@@ -1,7 +1,7 @@
 import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { Button, IconButton } from '../components/Button';
-import { Card, Heading } from '../components/Card';
+import { Card } from '../components/Card';
 import { Choices } from '../components/Chip';
 import { DamageNotice } from '../components/DamageNotice';
 import { EmptyState, StillLoading } from '../components/EmptyState';
@@ -14,6 +14,7 @@ import { ResultTools } from '../components/search/ResultTools';
 import { SearchControls } from '../components/search/SearchControls';
 import { SearchNameSheet } from '../components/search/SearchNameSheet';
 import { Sheet } from '../components/Sheet';
+import { LiveText } from '../components/Text';
 import { useWording } from '../contexts/WordingContext';
 import { NONE } from '../domain/lists';
 import { hasCriteria, NO_CRITERIA } from '../domain/search/matching';
@@ -65,7 +66,9 @@ export function SearchScreen({ route }) {
       )}
       {found && (
         <View>
-          <Heading aria-live="polite">{countLabel}</Heading>
+          <LiveText variant="titleMedium" role="heading" aria-level={2}>
+            {countLabel}
+          </LiveText>
           <Kinds chosen={kind} onChoose={narrow} />
         </View>
       )}

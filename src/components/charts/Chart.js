@@ -6,10 +6,7 @@ import { useWording } from '../../contexts/WordingContext';
 import { useCardWidth } from '../../hooks/useCardWidth';
 import { layout } from '../layout';
 import { Hint } from '../Text';
-import { CHART_HEIGHT, plotOf } from './geometry';
-
-// Enough for an average character of the axis type; CJK labels are short, and get the gap too.
-const CHARACTER_WIDTH = 6.5;
+import { CHART_HEIGHT, plotOf, widestOf } from './geometry';
 
 /**
  * The axes that every chart stands on. `draw(plot)` gives its marks, a tap reports its slot, and
@@ -19,10 +16,16 @@ export function Chart({ labels, largest, description, draw, onTap }) {
   const { colors, fonts } = useTheme();
   const { format, scale } = useWording();
   const width = useCardWidth();
-  const plot = plotOf({ width, slots: labels.length, largest, unit: 10 ** scale });
+  const plot = plotOf({
+    width,
+    slots: labels.length,
+    largest,
+    unit: 10 ** scale,
+    tickLabel: format.shortMoney,
+  });
   const { fontFamily, fontSize } = fonts.bodySmall;
-  const labelWidth = Math.max(...labels.map((label) => label.length)) * CHARACTER_WIDTH + GAP.sm;
-  const labelEvery = Math.ceil(labelWidth / plot.slotWidth);
+  const labelWidth = widestOf(labels);
+  const labelEvery = Math.ceil((labelWidth + GAP.xs) / plot.slotWidth);
 
   return (
     <View
@@ -48,7 +51,8 @@ export function Chart({ labels, largest, description, draw, onTap }) {
           ))}
           {labels.map(
             (label, slot) =>
-              slot % labelEvery === 0 && (
+              slot % labelEvery === 0 &&
+              plot.x(slot) + labelWidth / 2 <= width && (
                 <SvgText
                   key={slot / labelEvery}
                   x={plot.x(slot)}

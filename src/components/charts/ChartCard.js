@@ -10,7 +10,7 @@ import { fileName } from '../../i18n/fileName';
 import { IconButton } from '../Button';
 import { Card, Heading } from '../Card';
 import { layout } from '../layout';
-import { Hint, Text } from '../Text';
+import { Hint, LiveText } from '../Text';
 
 /**
  * The part above the readout is what "Share image" captures. A capture starts transparent, so that
@@ -41,14 +41,13 @@ export function ChartCard({ title, scope, readout, children }) {
         {children}
       </View>
       <View style={[layout.row, styles.tools]}>
-        <Text
+        <LiveText
           variant={readout ? 'titleSmall' : 'bodyMedium'}
           tone={readout ? 'onSurface' : 'onSurfaceVariant'}
-          aria-live="polite"
           style={layout.fill}
         >
           {readout || t('chart.tapHint')}
-        </Text>
+        </LiveText>
         <IconButton icon="share-variant" tone="primary" label={t('chart.share')} onPress={share} />
       </View>
     </Card>

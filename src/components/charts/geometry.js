@@ -1,8 +1,12 @@
 import { countTo } from '../../domain/lists';
 
 export const CHART_HEIGHT = 180;
-const MARGIN = { top: 10, right: 8, bottom: 22, left: 42 };
+const MARGIN = { top: 10, right: 8, bottom: 22 };
 const MOST_STEPS = 4;
+
+/** About how wide the longest of some labels is in the axis type, where CJK is wider than Latin. */
+export const widestOf = (labels) =>
+  Math.max(...labels.map((label) => 7.5 * label.length + 5 * label.replace(/[ -ÿ]/g, '').length));
 
 /** Round values from zero up past the largest, in steps of 1, 2 or 5 and never under `unit`. */
 function ticksUpTo(largest, unit) {
@@ -13,9 +17,9 @@ function ticksUpTo(largest, unit) {
 }
 
 /** Where things go in a chart of `slots` equal columns whose values reach `largest`. */
-export function plotOf({ width, slots, largest, unit }) {
+export function plotOf({ width, slots, largest, unit, tickLabel }) {
   const ticks = ticksUpTo(largest, unit);
-  const left = MARGIN.left;
+  const left = widestOf(ticks.map(tickLabel)) + MARGIN.right;
   const right = width - MARGIN.right;
   const bottom = CHART_HEIGHT - MARGIN.bottom;
   const slotWidth = (right - left) / slots;

@@ -1,29 +1,20 @@
-import { Portal } from 'react-native-paper';
 import { useShownDialogs } from '../../contexts/DialogContext';
+import { Covered } from '../Covered';
 import { ProgressDialog } from './ProgressDialog';
 import { QuestionDialog } from './QuestionDialog';
 import { Toast } from './Toast';
 
-/** Each has a portal of its own, mounted as it appears, which puts it above any open sheet. */
-export function DialogHost() {
+/** Draws toasts and dialogs above the app and its sheets. */
+export function DialogHost({ children }) {
   const { question, toast, progress } = useShownDialogs();
   return (
     <>
-      {toast && (
-        <Portal key={toast.serial}>
-          <Toast {...toast} />
-        </Portal>
-      )}
-      {progress && (
-        <Portal>
-          <ProgressDialog {...progress} />
-        </Portal>
-      )}
-      {question && (
-        <Portal>
-          <QuestionDialog {...question} />
-        </Portal>
-      )}
+      <Covered isCovered={Boolean(question || progress)}>
+        {children}
+        {toast && <Toast key={toast.serial} {...toast} />}
+      </Covered>
+      {progress && <ProgressDialog {...progress} />}
+      {question && <QuestionDialog {...question} />}
     </>
   );
 }

@@ -4,10 +4,13 @@ import { COLUMN_WIDTH, TOUCH_TARGET } from '../../constants/theme';
 import { useDialogs } from '../../contexts/DialogContext';
 import { useWording } from '../../contexts/WordingContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { Icon } from '../Icon';
 
 const SHOWN_MS = { plain: 4000, withUndo: 12_000 };
 // Above the tab bar and a screen's footer, so that it covers no main action.
 const CLEARANCE = 156;
+
+const drawCloseIcon = () => <Icon name="close" tone="inverseOnSurface" />;
 
 export function Toast({ message, onUndo }) {
   const { t } = useWording();
@@ -20,6 +23,7 @@ export function Toast({ message, onUndo }) {
       visible
       duration={onUndo ? SHOWN_MS.withUndo : SHOWN_MS.plain}
       onDismiss={dismiss}
+      icon={drawCloseIcon}
       onIconPress={dismiss}
       iconAccessibilityLabel={t('common.dismiss')}
       action={onUndo && { label: t('common.undo'), onPress: onUndo, contentStyle: styles.undo }}

@@ -6,6 +6,7 @@ import { useWording } from '../../contexts/WordingContext';
 import { daysBetween } from '../../domain/dates';
 import { useOpenSetting } from '../../hooks/useOpenSetting';
 import { Card } from '../Card';
+import { Figure } from '../Figure';
 import { layout } from '../layout';
 import { AmountTile, PayTile, ShiftsTile, UnsetTile } from '../PeriodTiles';
 import { ProgressBar } from '../ProgressBar';
@@ -13,9 +14,6 @@ import { Tap } from '../Tap';
 import { Hint, Text } from '../Text';
 import { Tile, Tiles } from '../Tile';
 import { Forecast, NextTier } from './Prospects';
-
-// The longest figure that the largest type fits across a narrow phone.
-const LONG_FIGURE = 10;
 
 function Banner({ period, today }) {
   const { colors } = useTheme();
@@ -88,12 +86,9 @@ export const PeriodCard = memo(function PeriodCard({ figures, forecast, today })
       <Banner period={figures.period} today={today} />
       <View accessible role="group" aria-label={`${t('figure.revenue')}, ${revenue}`}>
         <Hint>{t('figure.revenue')}</Hint>
-        <Text
-          variant={revenue.length > LONG_FIGURE ? 'headlineSmall' : 'displaySmall'}
-          tone="primary"
-        >
+        <Figure variant="displaySmall" tone="primary">
           {revenue}
-        </Text>
+        </Figure>
       </View>
       <Goal figures={figures} />
       {forecast && <Forecast {...forecast} />}

@@ -6,7 +6,7 @@ import { Card } from '../Card';
 import { FieldPair } from '../fields/FieldFrame';
 import { AmountField, CountField } from '../fields/NumberFields';
 import { PayWorking } from '../PayWorking';
-import { Hint, Text } from '../Text';
+import { Hint, LiveText } from '../Text';
 
 const usePreview = () => previewOf(useFieldRules(), useWatch());
 
@@ -15,19 +15,14 @@ export function PayHeadline() {
   const { t, format } = useWording();
   const working = usePreview();
   return (
-    <Text
-      variant="titleSmall"
-      tone={working ? 'tertiary' : 'onSurfaceVariant'}
-      centered
-      aria-live="polite"
-    >
+    <LiveText variant="titleSmall" tone={working ? 'tertiary' : 'onSurfaceVariant'} centered>
       {working
         ? t('pay.headline', {
             revenue: format.money(working.revenue),
             pay: format.money(working.pay),
           })
         : t('pay.incomplete')}
-    </Text>
+    </LiveText>
   );
 }
 

@@ -8,6 +8,7 @@ import { timeBefore } from '../../domain/runningShift';
 import { useFareEntry } from '../../hooks/useFareEntry';
 import { IconButton } from '../Button';
 import { Choices } from '../Chip';
+import { Figure } from '../Figure';
 import { layout } from '../layout';
 import { fareSourceOptions } from '../options';
 import { Tap } from '../Tap';
@@ -82,15 +83,15 @@ export function FareEntry({ shiftId, now, places }) {
             {time}
           </Text>
         </Tap>
-        <Text
+        <Figure
           variant="headlineMedium"
           tone={entry.digits ? 'onSurface' : 'onSurfaceVariant'}
           role="status"
-          aria-live="polite"
+          isLive
           style={[layout.pushRight, layout.shrink]}
         >
           {format.money(entry.fare)}
-        </Text>
+        </Figure>
       </View>
       <Keypad
         keyHeight={isRoomy ? TOUCH_TARGET + GAP.md : TOUCH_TARGET}

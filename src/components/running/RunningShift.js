@@ -8,6 +8,7 @@ import { useRunningShift } from '../../hooks/useRunningShift';
 import { joinFacts } from '../../i18n/wording';
 import { Button } from '../Button';
 import { Card } from '../Card';
+import { Figure } from '../Figure';
 import { layout } from '../layout';
 import { Notice } from '../Notice';
 import { ProgressBar } from '../ProgressBar';
@@ -23,9 +24,9 @@ function Takings({ shift, trips, target, now }) {
   return (
     <View style={styles.takings}>
       <View style={layout.spread}>
-        <Text variant="headlineSmall" tone="primary" aria-live="polite" style={layout.shrink}>
+        <Figure variant="headlineSmall" tone="primary" isLive style={layout.shrink}>
           {format.money(takings)}
-        </Text>
+        </Figure>
         <Hint style={layout.shrink}>
           {joinFacts(
             t('count.trips', { count: trips.length }),

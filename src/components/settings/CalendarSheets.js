@@ -12,7 +12,7 @@ import { Button } from '../Button';
 import { Grid } from '../Grid';
 import { monthOptions } from '../options';
 import { Sheet } from '../Sheet';
-import { Hint, Text } from '../Text';
+import { Hint, LiveText } from '../Text';
 
 const DAYS = countTo(LAST_START_DAY).map((index) => ({ value: index + 1, label: index + 1 }));
 
@@ -28,9 +28,9 @@ function LiveSheet({ title, meaning, changes, onClose, children }) {
       onClose={onClose}
       footer={<Button kind="filled" label={t('common.save')} onPress={save} />}
     >
-      <Text variant="titleMedium" tone="primary" aria-live="polite">
+      <LiveText variant="titleMedium" tone="primary">
         {meaning}
-      </Text>
+      </LiveText>
       {children}
     </Sheet>
   );

@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { TRACKABLES } from '../../constants/choices';
-import { useLogbook, useLogbookActions } from '../../contexts/LogbookContext';
+import { useLogbook } from '../../contexts/LogbookContext';
 import { useWording } from '../../contexts/WordingContext';
 import { showsEarnings } from '../../domain/earnings';
+import { toggled } from '../../domain/lists';
 import { yearOf } from '../../domain/periods';
-import { useAttempt } from '../../hooks/useAttempt';
 import { useToday } from '../../hooks/useClock';
+import { useSettingsChange } from '../../hooks/useSettingsChange';
 import { Card } from '../Card';
 import { Row, SwitchRow } from '../Row';
 import { YearStartSheet } from './CalendarSheets';
@@ -39,9 +40,8 @@ export function YearStartSetting() {
 
 export function TrackingCard() {
   const { settings } = useLogbook().book;
-  const actions = useLogbookActions();
   const { t } = useWording();
-  const { attempt } = useAttempt();
+  const changeSettings = useSettingsChange();
 
   return (
     <Card title={t('settings.tracking')}>
@@ -52,7 +52,7 @@ export function TrackingCard() {
           title={t(`track.${name}`)}
           description={t(`track.${name}Hint`)}
           isOn={settings.tracked.includes(name)}
-          onToggle={() => attempt(() => actions.toggleTracking(name))}
+          onToggle={() => changeSettings({ tracked: toggled(settings.tracked, name) })}
         />
       ))}
       {settings.tracked.includes('distance') && <DistanceUnitSetting />}

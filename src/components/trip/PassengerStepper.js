@@ -5,7 +5,7 @@ import { GAP } from '../../constants/theme';
 import { useWording } from '../../contexts/WordingContext';
 import { IconButton } from '../Button';
 import { layout } from '../layout';
-import { Hint, Text } from '../Text';
+import { Hint, LiveText } from '../Text';
 
 export function PassengerStepper() {
   const { t } = useWording();
@@ -23,9 +23,9 @@ export function PassengerStepper() {
           disabled={count === 0}
           onPress={() => onChange(count - 1 || null)}
         />
-        <Text variant="titleLarge" centered aria-live="polite" style={styles.count}>
+        <LiveText variant="titleLarge" centered style={styles.count}>
           {value ?? '—'}
-        </Text>
+        </LiveText>
         <IconButton
           icon="plus-circle-outline"
           tone="primary"

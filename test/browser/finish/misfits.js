@@ -1,0 +1,85 @@
+/**
+ * Runs in the page. Lists the text on top that spills out of its box, is cut off, lies over other
+ * text, or is an amount broken across lines.
+ */
+export function findMisfits() {
+  const top = [...document.querySelectorAll('#root, [role=dialog], [role=alertdialog]')].at(-1);
+  const misfits = [];
+  const lines = [];
+
+  const rectsOf = (node, start = 0, end = node.length) => {
+    const range = new Range();
+    range.setStart(node, start);
+    range.setEnd(node, end);
+    return [...range.getClientRects()];
+  };
+
+  /** Checks each box around the text, and gives the scroller or layer that the text moves with. */
+  function checkBoxes(node, rects) {
+    for (let box = node.parentElement; box !== top; box = box.parentElement) {
+      const { overflowX, overflowY, display, position } = getComputedStyle(box);
+      if (overflowX === 'auto') return box;
+      const { left, right } = box.getBoundingClientRect();
+      const spills = rects.some((rect) => rect.left < left - 1 || rect.right > right + 1);
+      if (spills && display !== 'contents') misfits.push(`spills: ${node.data}`);
+      if (overflowY === 'auto' || position === 'absolute') return box;
+    }
+    return top;
+  }
+
+  const walker = document.createTreeWalker(top, NodeFilter.SHOW_TEXT);
+  while (walker.nextNode()) {
+    const node = walker.currentNode;
+    const element = node.parentElement;
+    if (!element.checkVisibility({ visibilityProperty: true })) continue;
+
+    const rectsOfEach = (pattern) =>
+      [...node.data.matchAll(pattern)].map(({ index, 0: word }) =>
+        rectsOf(node, index, index + word.length),
+      );
+    const rects = rectsOfEach(/\S+/g).flat();
+    const layer = checkBoxes(node, rects);
+    lines.push(...rects.map((rect) => ({ rect, node, layer })));
+
+    if (rectsOfEach(/\d[\d.,]{3,}\d/g).some((amount) => amount.length > 1)) {
+      misfits.push(`broken amount: ${node.data}`);
+    }
+    const hidesOverflow = getComputedStyle(element).overflowY === 'hidden';
+    if (hidesOverflow && element.scrollHeight > element.clientHeight + 4)
+      misfits.push(`cut: ${node.data}`);
+  }
+
+  // A line's box is taller than its letters, so only its middle counts.
+  const overlaps = (a, b) =>
+    a.left < b.right - 1 &&
+    b.left < a.right - 1 &&
+    Math.abs(a.top + a.bottom - b.top - b.bottom) < (a.height + b.height) * 0.6;
+  lines.forEach((a, index) => {
+    for (const b of lines.slice(index + 1)) {
+      if (a.layer === b.layer && a.node !== b.node && overlaps(a.rect, b.rect)) {
+        misfits.push(`overlap: ${a.node.data} / ${b.node.data}`);
+      }
+    }
+  });
+
+  for (const input of top.querySelectorAll('input[inputmode]')) {
+    if (input.scrollWidth > input.clientWidth + 1) misfits.push(`cut: ${input.value}`);
+  }
+  return [...new Set(misfits)];
+}
+
+/**
+ * Runs in the page. A browser has no text size setting that reaches the app, so this multiplies
+ * every size that the theme sets, as a phone's does. Icons and chart axes keep theirs there too.
+ */
+export function enlargeText(factor) {
+  const rules = Array.from({ length: 60 }, (_, size) =>
+    ['font-size', 'line-height'].map(
+      (property) =>
+        `[style*="${property}: ${size}px"]:not([style*="material-community"]) { ${property}: ${size * factor}px !important }`,
+    ),
+  );
+  const sheet = new CSSStyleSheet();
+  sheet.replaceSync(rules.flat().join('\n'));
+  document.adoptedStyleSheets = [sheet];
+}
