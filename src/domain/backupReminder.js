@@ -1,17 +1,16 @@
-import { monthsOf } from './book/lookups';
 import { dateOf, daysBetween } from './dates';
 
 const PATIENCE_DAYS = 30;
 
 /** True once records have gone 30 days without a backup, or without the nudge being dismissed. */
 export function isBackupDue({ shifts, settings }, today) {
-  const [firstMonth] = monthsOf(shifts);
-  if (!firstMonth) return false;
+  const months = Object.values(shifts);
+  if (!months.length) return false;
   const isLongAgo = (instant) => daysBetween(dateOf(new Date(instant)), today) >= PATIENCE_DAYS;
 
   const { lastBackupAt, backupNudgedAt } = settings;
   if (backupNudgedAt && !isLongAgo(backupNudgedAt)) return false;
   return lastBackupAt
     ? isLongAgo(lastBackupAt)
-    : shifts[firstMonth].some((shift) => isLongAgo(shift.createdAt));
+    : months.some((month) => month.some((shift) => isLongAgo(shift.createdAt)));
 }

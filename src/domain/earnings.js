@@ -43,16 +43,16 @@ export function earningsIn(book, range) {
       )
     : NONE;
 
-  const income = sumOf(shares, 'amount');
+  const paid = shares.filter((share) => share.hasRate);
   const tips = tracked.includes('tips') ? sumOf(shifts, 'tips') : null;
   const expenses = tracked.includes('expenses') ? sumOf(expensesIn(book, range), 'amount') : null;
   return {
     revenue: sumOf(shifts, 'revenue'),
     shiftCount: shifts.length,
-    pay: shares.some((share) => share.hasRate) ? income : null,
+    pay: paid.length ? sumOf(paid, 'amount') : null,
     tips,
     expenses,
-    takeHome: income + (tips ?? 0) - (expenses ?? 0),
+    takeHome: sumOf(shares, 'amount') + (tips ?? 0) - (expenses ?? 0),
   };
 }
 
@@ -78,10 +78,10 @@ const hundredths = (distance) => (typeof distance === 'number' ? Math.round(dist
 /** The ratios whose switch is on. One is null while no shift has both of its figures. */
 export function efficiencyIn(book, range) {
   const rows = endedLogsIn(book, range).map(({ shift, rides }) => {
-    const onDuty = minutesOnDuty(shift);
+    const driven = (minutesOnDuty(shift) ?? 0) - (shift.breakMinutes ?? 0);
     return {
       revenue: shift.revenue,
-      minutes: onDuty && onDuty - (shift.breakMinutes ?? 0),
+      minutes: driven > 0 ? driven : null,
       trips: shift.tripCount ?? (rides.length || null),
       distance: hundredths(shift.distance),
       occupied: hundredths(shift.occupiedDistance),

@@ -73,6 +73,8 @@ export function progressOf(book, period, today) {
     actual: totals.slice(0, dates.filter(isKnown).length),
     forecast: expected ? totals : NONE,
     // A longer period's extra days fall on the last day of this one.
-    previous: previous.at(-1) ? [...previous.slice(0, dates.length - 1), previous.at(-1)] : NONE,
+    previous: previous.at(-1)
+      ? [...previous.slice(0, dates.length).slice(0, -1), previous.at(-1)]
+      : NONE,
   };
 }

@@ -25,6 +25,12 @@ export function periodsTouching(range, startDay) {
   return periods;
 }
 
+/** The days of a period that lie in a range. */
+export const cutTo = (range, { start, end }) => ({
+  start: start > range.start ? start : range.start,
+  end: end < range.end ? end : range.end,
+});
+
 /** The driver's year around a date; `yearStart` is MM-DD. */
 export function yearOf(date, yearStart) {
   const startThisYear = `${date.slice(0, 4)}-${yearStart}`;

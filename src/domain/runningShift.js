@@ -1,13 +1,16 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { subMinutes } from 'date-fns/subMinutes';
 import { ENTRY_LIMITS } from '../constants/limits';
+import { plusDays } from './dates';
 import { sumOf } from './lists';
-import { DAY_MINUTES, timeOf, toMoment } from './times';
+import { timeOf, toMoment } from './times';
 
 export const minutesRunning = (shift, now) =>
   Math.max(0, differenceInMinutes(now, toMoment(shift.date, shift.startTime ?? '00:00')));
 
-export const isForgotten = (shift, now) => minutesRunning(shift, now) > DAY_MINUTES;
+/** Over 24 hours by the wall clock, past which an end time would read as a short shift. */
+export const isForgotten = (shift, now) =>
+  minutesRunning({ ...shift, date: plusDays(shift.date, 1) }, now) > 0;
 
 /** What "End shift" proposes. A forgotten shift gets no end time, since now would be wrong. */
 export const proposedEnding = (shift, trips, now) => ({

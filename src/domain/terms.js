@@ -1,6 +1,8 @@
 // Terms are the goal and the pay. Ended periods keep the terms they were worked under.
+import * as v from 'valibot';
 import { monthsOf, recordsIn } from './book/lookups';
 import { dayInMonth, plusDays } from './dates';
+import { settingsShape } from './shapes';
 
 const KINDS = {
   goal: { history: 'pastGoals', fields: ['goalPerPeriod'] },
@@ -22,9 +24,9 @@ export function termsFor(settings, period) {
  */
 export function reachesOfChange({ settings, shifts }, changes, period) {
   const { history, fields } = kindOf(changes);
-  const isSame = Object.entries(changes).every(
-    ([name, value]) => JSON.stringify(value) === JSON.stringify(settings[name]),
-  );
+  // The shape puts a rule's keys in the stored order, so that equal terms give equal text.
+  const next = v.parse(settingsShape, { ...settings, ...changes });
+  const isSame = JSON.stringify(pick(next, fields)) === JSON.stringify(pick(settings, fields));
   if (isSame) return { reaches: ['sinceLastChange'] };
 
   const last = settings[history].at(-1);

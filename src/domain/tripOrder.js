@@ -1,4 +1,5 @@
 import { dateOf } from './dates';
+import { isForgotten } from './runningShift';
 import { afterLongestGap, DAY_MINUTES, minutesOf, minutesOnDuty, timeOf } from './times';
 
 const EARLY_MINUTES = 60;
@@ -31,6 +32,8 @@ export function orderTrips(shift, trips) {
 
 /** Now in a shift that is still going; otherwise where the driver has got to in copying it out. */
 export function likelyPickupTime(shift, lastTrip, now) {
-  const isGoing = shift.date === dateOf(now) && !shift.endTime;
+  const isGoing = shift.running
+    ? !isForgotten(shift, now)
+    : shift.date === dateOf(now) && !shift.endTime;
   return (isGoing ? null : (lastTrip?.pickupTime ?? shift.startTime)) ?? timeOf(now);
 }

@@ -50,26 +50,32 @@ export function readNumber(typed, { digits, decimalMark, signs = [] }) {
   return { value: Number(whole.replace(/\D/g, '') + (fraction ?? '').padEnd(digits, '0')) };
 }
 
-const BEFORE_NOON = /^(午前|오전|上午)|a\.? ?(m\.?)?$/;
-const AFTER_NOON = /^(午後|오후|下午)|p\.? ?(m\.?)?$/;
-const CLOCK = /^(\d{1,2})(?:[:.,h ]?(\d\d)|[時시點] ?(?:(\d{1,2})[分분]?)?)?$/;
+const BEFORE_NOON = /^(午前|오전|上午)|(a\.? ?(m\.?)?|vorm\.?)$/;
+const AFTER_NOON = /^(午後|오후|下午)|(p\.? ?(m\.?)?|nachm\.?)$/;
+const CLOCK = /^(\d{1,2})(?:[:.,h ]?(\d\d))?(?: ?(?:h|uhr))?$/;
+const CLOCK_IN_WORDS = /^(\d{1,2})[時시點] ?(?:(\d{1,2})[分분]?|([半반]))?$/;
 
 // Japanese rotas count a night on past 24, into the next morning.
 const LAST_HOUR = 35;
 
+function lastHourOf(clock, halfOfDay) {
+  if (halfOfDay) return halfOfDay === AFTER_NOON ? 23 : 12;
+  // A bare 30 is more likely half of a time than 06:00.
+  return /^\d\d$/.test(clock) ? 24 : LAST_HOUR;
+}
+
 export function readTime(typed) {
   const text = narrow(typed);
-  const clock = text.replace(BEFORE_NOON, '').replace(AFTER_NOON, '').trim();
-  const match = clock.match(CLOCK);
+  const halfOfDay = [BEFORE_NOON, AFTER_NOON].find((marker) => marker.test(text));
+  const clock = halfOfDay ? text.replace(halfOfDay, '').trim() : text;
+  const match = clock.match(CLOCK) ?? clock.match(CLOCK_IN_WORDS);
   if (!match) return { error: 'notTime' };
 
-  const hour = Number(match[1]);
-  const minuteText = match[2] ?? match[3];
-  const minute = Number(minuteText ?? 0);
-  const isTwelveHour = clock !== text;
-  const lastHour = minuteText ? LAST_HOUR : 24;
-  if (minute > 59 || hour > (isTwelveHour ? 12 : lastHour)) return { error: 'notTime' };
+  const [, hourText, minuteText = '0', halfPast] = match;
+  const hour = Number(hourText);
+  const minute = halfPast ? 30 : Number(minuteText);
+  if (minute > 59 || hour > lastHourOf(clock, halfOfDay)) return { error: 'notTime' };
 
-  const hourOfDay = isTwelveHour ? (hour % 12) + (AFTER_NOON.test(text) ? 12 : 0) : hour;
+  const hourOfDay = halfOfDay ? (hour % 12) + (halfOfDay === AFTER_NOON ? 12 : 0) : hour;
   return { value: timeAt(hourOfDay * 60 + minute) };
 }
