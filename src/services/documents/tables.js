@@ -1,8 +1,8 @@
 // The columns of the exported tables, shared by the PDF and the CSV.
 // A column's `kind` says how each of them writes its values.
 import { endedLogsIn } from '../../domain/book/lookups';
-import { earningsIn, efficiencyIn, expensesIn } from '../../domain/earnings';
-import { periodsTouching } from '../../domain/periods';
+import { earningsIn, efficiencyIn, expensesIn, showsEarnings } from '../../domain/earnings';
+import { cutTo, periodsTouching } from '../../domain/periods';
 import { detailInWords } from '../../i18n/phrases';
 
 const column = (title, kind, read) => ({ title, kind, read });
@@ -16,6 +16,8 @@ function shiftTable(book, range, { t }) {
       ({ shift }) => shift[name],
     );
   const when = (name, ...columns) => (tracked.includes(name) ? columns : []);
+  const tripCountOf = ({ shift, rides }) =>
+    (tracked.includes('tripCount') ? shift.tripCount : null) ?? (rides.length || null);
 
   return {
     rows: endedLogsIn(book, range),
@@ -25,10 +27,9 @@ function shiftTable(book, range, { t }) {
       field('endTime', 'time'),
       field('revenue', 'money'),
       field('dispatchCount', 'number'),
-      column(t('shift.trips'), 'number', ({ rides }) => rides.length),
+      column(t('shift.tripCount'), 'number', tripCountOf),
       ...when('tips', field('tips', 'money')),
       ...when('breaks', field('breakMinutes', 'number')),
-      ...when('tripCount', field('tripCount', 'number')),
       ...when('distance', field('distance', 'number'), field('occupiedDistance', 'number')),
       field('notes', 'remark'),
       column(t('shift.details'), 'remark', ({ shift }) =>
@@ -59,7 +60,7 @@ const expenseTable = (book, range, { t }) => ({
   rows: expensesIn(book, range),
   columns: [
     column(t('shift.date'), 'date', (expense) => expense.date),
-    column(t('expense.category'), 'text', (expense) => t(`category.${expense.category}`)),
+    column(t('expense.category'), 'word', (expense) => t(`category.${expense.category}`)),
     column(t('expense.amount'), 'money', (expense) => expense.amount),
     column(t('trip.note'), 'remark', (expense) => expense.note),
   ],
@@ -68,10 +69,7 @@ const expenseTable = (book, range, { t }) => ({
 /** A row for each period with records, cut to the range. */
 function periodTable(book, range, { t }) {
   const rows = periodsTouching(range, book.settings.periodStartDay)
-    .map(({ start, end }) => ({
-      start: start > range.start ? start : range.start,
-      end: end < range.end ? end : range.end,
-    }))
+    .map((period) => cutTo(range, period))
     .map((days) => ({ ...days, ...earningsIn(book, days), ...efficiencyIn(book, days) }))
     .filter((row) => row.shiftCount || row.expenses);
 
@@ -82,7 +80,8 @@ function periodTable(book, range, { t }) {
     column(t('export.from'), 'date', (row) => row.start),
     column(t('export.to'), 'date', (row) => row.end),
     figure('number')('shiftCount'),
-    ...['revenue', 'pay', 'tips', 'expenses', 'takeHome'].map(figure('money')),
+    ...['revenue', 'pay', 'tips', 'expenses'].map(figure('money')),
+    ...(showsEarnings(book.settings) ? [figure('money')('takeHome')] : []),
     ...['perHour', 'perTrip', 'perDistance'].map(figure('rate')),
     figure('percent')('occupiedPercent'),
   ];
