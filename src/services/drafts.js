@@ -2,6 +2,7 @@
 // does not depend on the scale of stored amounts.
 import * as v from 'valibot';
 import { paddedJson } from './store/padding';
+import { isTooLarge } from './store/parts';
 
 const DRAFT_KEY = 'draft';
 
@@ -16,12 +17,20 @@ export function createDrafts(storage) {
   let isWriteWaiting = false;
   let mayBeStored = false;
 
+  function unsavedStack() {
+    const stack = [...editors.values()];
+    return stack.some((editor) => editor.input) ? stack : null;
+  }
+
   async function write() {
     isWriteWaiting = false;
-    const stack = [...editors.values()];
-    if (stack.some((editor) => editor.input)) {
+    const stack = unsavedStack();
+    if (stack) {
+      const text = paddedJson(stack);
+      // A huge paste must not replace a draft that can be read with one that cannot.
+      if (isTooLarge(text)) return;
       mayBeStored = true;
-      await storage.save(DRAFT_KEY, paddedJson(stack));
+      await storage.save(DRAFT_KEY, text);
     } else if (mayBeStored) {
       await storage.remove(DRAFT_KEY);
       mayBeStored = false;
@@ -51,7 +60,9 @@ export function createDrafts(storage) {
     /** The editors that were open when the app was killed or a screen crashed. */
     async recall() {
       await writing;
+      const beforeCrash = unsavedStack();
       editors.clear();
+      if (beforeCrash) return beforeCrash;
       try {
         const stack = v.parse(draftShape, JSON.parse(await storage.load(DRAFT_KEY)));
         mayBeStored = true;

@@ -9,7 +9,7 @@ import {
   withShift,
   withTrips,
 } from '../domain/book/edits';
-import { findById, runningShiftOf, tripsOf } from '../domain/book/lookups';
+import { findById, runningShiftOf, storedTrip, tripsOf } from '../domain/book/lookups';
 import { reinstate } from '../domain/book/reinstate';
 import { withCurrency } from '../domain/book/scale';
 import { dateOf } from '../domain/dates';
@@ -47,39 +47,35 @@ function fillCaches(book, month) {
  * An action that can be undone resolves to the function that undoes it.
  */
 export function createLogbook({ storage, preferences, notify }) {
-  let isLoaded = false;
   const store = createStore({
     storage,
     defaults: () => ({ ...preferences, today: dateOf(new Date()) }),
     onMonthLoaded: fillCaches,
-    notify(event) {
-      isLoaded = event.pendingMonths?.length === 0;
-      notify(event);
-    },
+    // Counts over part of the history would be wrong, so automatic searches wait for all of it.
+    finishWhole: (book) => withAutoSearchesRun(book, instant()),
+    notify,
   });
 
-  // Counts over part of the history would be wrong, so automatic searches wait for all of it.
-  async function change(edit, onProgress) {
-    await store.change(
-      (book) => (isLoaded ? withAutoSearchesRun(edit(book), instant()) : edit(book)),
-      onProgress,
-    );
+  async function change(edit) {
+    await store.change(edit);
   }
 
   async function changeWhole(edit, onProgress) {
-    await store.loadAll();
-    await change(edit, onProgress);
+    await store.changeWhole(edit, onProgress);
   }
 
   const putBack = (held) => changeWhole((book) => reinstate(book, held));
 
-  /** `recordsOf(book)` names what `edit` removes, as { collection: records }. */
-  async function remove(recordsOf, edit) {
+  /**
+   * `heldFrom(book)` lists what `edit` removes. It looks in the book, because the caller's copy of
+   * a record may be out of date or at another scale, and the record may be gone already.
+   */
+  async function remove(heldFrom, edit) {
     let held;
     await change((book) => {
-      held = Object.entries(recordsOf(book)).map(([collection, value]) => ({
-        collection,
-        value,
+      held = heldFrom(book).map((entry) => ({
+        ...entry,
+        value: entry.value.filter(Boolean),
         scale: book.scale,
       }));
       return edit(book);
@@ -123,7 +119,10 @@ export function createLogbook({ storage, preferences, notify }) {
       remove(
         (book) => {
           const shift = findById(book.shifts, id);
-          return { shifts: [shift], trips: tripsOf(book, shift) };
+          return [
+            { collection: 'shifts', value: [shift] },
+            { collection: 'trips', value: shift ? tripsOf(book, shift) : NONE },
+          ];
         },
         (book) => withoutShift(book, id),
       ),
@@ -131,7 +130,7 @@ export function createLogbook({ storage, preferences, notify }) {
     saveTrip: (trip) => change((book) => withTrips(book, [trip])),
     removeTrip: (trip) =>
       remove(
-        () => ({ trips: [trip] }),
+        (book) => [{ collection: 'trips', value: [storedTrip(book, trip)] }],
         (book) => withoutTrip(book, trip),
       ),
 
@@ -140,7 +139,7 @@ export function createLogbook({ storage, preferences, notify }) {
     saveExpense: (expense) => change((book) => withExpense(book, expense)),
     removeExpense: (expense) =>
       remove(
-        () => ({ expenses: [expense] }),
+        (book) => [{ collection: 'expenses', value: [findById(book.expenses, expense.id)] }],
         (book) => withoutExpense(book, expense.id),
       ),
 
@@ -175,7 +174,10 @@ export function createLogbook({ storage, preferences, notify }) {
     markSearchSeen: (id) => changeWhole((book) => withSearchSeen(book, id, instant())),
     removeSearch: (search) =>
       remove(
-        () => ({ savedSearches: [search] }),
+        ({ savedSearches }) => {
+          const position = savedSearches.findIndex(({ id }) => id === search.id);
+          return [{ collection: 'savedSearches', value: [savedSearches[position]], position }];
+        },
         (book) => withoutSearch(book, search.id),
       ),
     runAutoSearches: () => changeWhole((book) => book),

@@ -6,10 +6,12 @@ const SLICE_MS = 60;
  */
 export function createPacer(onProgress) {
   let restedAt = performance.now();
+  let furthest = 0;
 
   return function rest(fraction) {
     if (performance.now() - restedAt < SLICE_MS) return null;
-    onProgress(fraction);
+    furthest = Math.max(furthest, fraction);
+    onProgress(furthest);
     return new Promise((resolve) => setTimeout(resolve, 0)).then(() => {
       restedAt = performance.now();
     });

@@ -54,6 +54,11 @@ const byShift = cacheByIdentity((trips) => groupInto(trips, (trip) => trip.shift
 export const tripsOf = (book, shift) =>
   byShift(book.trips[monthOf(shift.date)] ?? NONE).get(shift.id) ?? NONE;
 
+export function storedTrip(book, { id, shiftId }) {
+  const shift = findById(book.shifts, shiftId);
+  return shift && tripsOf(book, shift).find((trip) => trip.id === id);
+}
+
 const logsOf = cacheByIdentity((shifts) =>
   cacheByIdentity((trips) =>
     inDateOrder(shifts).map((shift) => ({

@@ -1,31 +1,47 @@
 // Brings back records that were held outside the book: by an undo, or in a damaged part.
 import { compareText, upsert } from '../lists';
 import { emptyBook } from './book';
-import { withExpense, withShift, withTrips } from './edits';
-import { findById } from './lookups';
+import { withExpense, withSettings, withShift, withTrips } from './edits';
+import { findById, storedTrip } from './lookups';
 import { atCurrencyScale, atScale, rescaled } from './scale';
 
 const missingFrom = (monthly, records) => records.filter(({ id }) => !findById(monthly, id));
 
-function mergeSettings(book, held) {
-  const untouched = emptyBook(book.settings).settings;
+function mergeSettings(book, held, { phoneLanguage }) {
+  const { currency, pastGoals, pastPay } = book.settings;
+  const untouched = emptyBook({ language: phoneLanguage, currency }).settings;
   const chosenSince = Object.entries(book.settings).filter(
     ([name, value]) => JSON.stringify(value) !== JSON.stringify(untouched[name]),
   );
-  const { currency } = book.settings;
-  return { ...book, settings: { ...held, ...Object.fromEntries(chosenSince), currency } };
+  return withSettings(book, {
+    ...held,
+    ...Object.fromEntries(chosenSince),
+    currency,
+    pastGoals: upsert(pastGoals, held.pastGoals, 'until'),
+    pastPay: upsert(pastPay, held.pastPay, 'until'),
+  });
+}
+
+// A search's place is its age, which decides when it is crowded out.
+function mergeSearches(book, held, { position = 0 }) {
+  const earlier = book.savedSearches.slice(0, position);
+  return { ...book, savedSearches: upsert([...earlier, ...held], book.savedSearches) };
 }
 
 // Where both hold the same record, what was logged since wins.
 const MERGES = {
   shifts: (book, held) => missingFrom(book.shifts, held).reduce(withShift, book),
   expenses: (book, held) => missingFrom(book.expenses, held).reduce(withExpense, book),
-  trips: withTrips,
+  trips: (book, held) =>
+    withTrips(
+      book,
+      held.filter((trip) => !storedTrip(book, trip)),
+    ),
   dayPlans: (book, held) => ({
     ...book,
     dayPlans: upsert(held, book.dayPlans, 'date').sort((a, b) => compareText(a.date, b.date)),
   }),
-  savedSearches: (book, held) => ({ ...book, savedSearches: upsert(held, book.savedSearches) }),
+  savedSearches: mergeSearches,
   settings: mergeSettings,
 };
 
@@ -34,9 +50,9 @@ const MERGES = {
  * changed since, so the book widens to the held scale where its own would round an amount.
  */
 export function reinstate(book, held) {
-  const merged = held.reduce((next, { collection, value, scale }) => {
+  const merged = held.reduce((next, { collection, value, scale, ...context }) => {
     const fitted = rescaled(collection, value, scale, next.scale);
-    return MERGES[collection](fitted ? next : atScale(next, scale), fitted ?? value);
+    return MERGES[collection](fitted ? next : atScale(next, scale), fitted ?? value, context);
   }, book);
   return merged.scale === book.scale ? merged : atCurrencyScale(merged);
 }

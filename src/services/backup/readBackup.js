@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { CURRENCIES } from '../../constants/currencies';
 import { MAX_BACKUP_BYTES } from '../../constants/limits';
 import { bookFromLists } from '../../domain/book/book';
+import { partShape } from '../../domain/book/partNames';
 import { atCurrencyScale } from '../../domain/book/scale';
 import { Refusal } from '../../domain/Refusal';
 import { COLLECTION_SHAPES, instantShape, scaleShape } from '../../domain/shapes';
@@ -16,7 +17,7 @@ const manifestShape = v.object({
   schemaVersion: v.literal(SCHEMA_VERSION),
   createdAt: instantShape,
   counts: v.object({ ...v.entriesFromList(LISTS, v.number()), expenses: v.nullish(v.number()) }),
-  missing: v.nullish(v.array(v.pipe(v.string(), v.regex(/^[a-zA-Z]+(\.\d{4}-\d\d)?$/))), () => []),
+  missing: v.nullish(v.array(partShape), () => []),
 });
 
 // The lists' records are checked afterwards, in steps.
@@ -73,13 +74,13 @@ async function checkedList(name, records, rest) {
 export async function readBackup(file, onProgress) {
   if (file.size > MAX_BACKUP_BYTES) throw new Refusal('fileTooLarge');
   const rest = createPacer(onProgress);
-  const files = await unpack(await file.readBytes(), stretchOf(rest, 0, 0.4));
+  const files = await unpack(await file.readBytes(), stretchOf(rest, 0, 0.5));
 
   const manifestJson = await jsonOf(files.manifest, () => null);
   if (manifestJson?.schemaVersion > SCHEMA_VERSION) throw new Refusal('newerBackup');
   const { createdAt, counts, missing } = checked(manifestShape, manifestJson);
 
-  const data = checked(dataShape, await jsonOf(files.data, stretchOf(rest, 0.6, 0.7)));
+  const data = checked(dataShape, await jsonOf(files.data, stretchOf(rest, 0.5, 0.7)));
   const { amountScale, settings, ...unchecked } = data;
   const total = Object.values(unchecked).reduce((sum, records) => sum + records.length, 0);
 

@@ -1,6 +1,7 @@
 import JSZip from 'jszip';
 import { MAX_UNPACKED_BYTES } from '../../constants/limits';
 import { Refusal } from '../../domain/Refusal';
+import { crc32, listsChecksum } from './checksum';
 import { DATA_FILE, MANIFEST_FILE } from './format';
 import { drain, joinBytes } from './zipStreams';
 
@@ -17,14 +18,14 @@ async function unpackAll(bytes, rest, count) {
   for (const entry of zip.filter((_path, { dir }) => !dir)) {
     const name = baseName(entry.name);
     const restInFile = (fraction) => rest(name === DATA_FILE ? fraction : 0);
-    const chunks = await drain(entry.internalStream('uint8array'), restInFile, count).catch(
-      refuseAs('damagedZip'),
-    );
+    let crc = 0;
+    const chunks = await drain(entry.internalStream('uint8array'), restInFile, (chunk) => {
+      count(chunk);
+      crc = crc32(chunk, crc);
+    }).catch(refuseAs('damagedZip'));
+    if (!listsChecksum(bytes, crc)) throw new Refusal('damagedZip');
     files.push({ name, chunks });
   }
-
-  // JSZip's check unpacks without a bound, so it runs only now that the size is known.
-  await JSZip.loadAsync(bytes, { checkCRC32: true }).catch(refuseAs('damagedZip'));
 
   // macOS adds a "._" twin of each file that it zips.
   return files.filter(({ name }) => !name.startsWith('._'));

@@ -4,13 +4,15 @@ import { INDEX_COPY_KEY, INDEX_KEY, spareSlot, withEdition } from './storeIndex'
 
 /** Writes a change so that a kill or a failure at any step leaves the old state or the new. */
 export function createCommitter(storage) {
-  // A failed save may still have reached the disk, naming slots that look spare from here.
-  let isIndexInDoubt = false;
+  // After a failure, or a kill in the last run, the stored index or its copy may name slots that
+  // look spare from here. Both are brought into line before any slot is touched.
+  let isSettled = false;
 
-  async function saveIndex(index) {
-    isIndexInDoubt = true;
+  async function settle(index) {
+    if (isSettled) return;
     await storage.save(INDEX_KEY, paddedJson(index));
-    isIndexInDoubt = false;
+    await storage.save(INDEX_COPY_KEY, paddedJson(index));
+    isSettled = true;
   }
 
   async function removeAll(keys) {
@@ -18,7 +20,7 @@ export function createCommitter(storage) {
   }
 
   async function rollBack(index, writtenKeys) {
-    if (isIndexInDoubt) await saveIndex(index);
+    await settle(index);
     await removeAll(writtenKeys);
   }
 
@@ -32,7 +34,7 @@ export function createCommitter(storage) {
     const written = [];
 
     try {
-      if (isIndexInDoubt) await saveIndex(index);
+      await settle(index);
       for (const [position, [part, value]] of parts.entries()) {
         if (part in live) obsolete.push(slotKey(part, live[part]));
         delete live[part];
@@ -47,11 +49,14 @@ export function createCommitter(storage) {
       }
 
       const next = withEdition(draft, { live });
-      await saveIndex(next);
+      const nextText = paddedJson(next);
+      isSettled = false;
+      await storage.save(INDEX_KEY, nextText);
 
       // The old slots outlive the old copy of the index, so that either index can be opened.
       const tidy = async () => {
-        await storage.save(INDEX_COPY_KEY, paddedJson(next));
+        await storage.save(INDEX_COPY_KEY, nextText);
+        isSettled = true;
         await removeAll(obsolete);
       };
       return { index: next, tidy };

@@ -1,29 +1,28 @@
 import { emptyBook } from '../../domain/book/book';
 import { isWithin } from '../../domain/dates';
 import { createCommitter } from './committer';
+import { createIndexFinder } from './indexFinder';
 import { loadForHome, loadParts, monthOfPart } from './loading';
 import { changedParts } from './parts';
 import { recoverParts } from './recovery';
-import {
-  damagedKeys,
-  emptyEdition,
-  emptyIndex,
-  INDEX_COPY_KEY,
-  INDEX_KEY,
-  liveKeys,
-  readIndex,
-  withEdition,
-} from './storeIndex';
+import { damagedKeys, emptyEdition, emptyIndex, liveKeys, withEdition } from './storeIndex';
 
 /**
  * The book on top of load/save/remove. Reads and commits run one at a time, and `notify` hears of
  * a change only after it is stored. `defaults` gives { language, currency, today }.
+ * `finishWhole` has the last word on each edited book, once every month has been read.
  */
-export function createStore({ storage, defaults, notify, onMonthLoaded }) {
+export function createStore({
+  storage,
+  defaults,
+  notify,
+  onMonthLoaded,
+  finishWhole = (book) => book,
+}) {
   const commit = createCommitter(storage);
+  const finder = createIndexFinder(storage);
   let queue = Promise.resolve();
   let held = null;
-  let hasMetTrouble = false;
 
   function enqueue(job) {
     const result = queue.then(job);
@@ -42,7 +41,9 @@ export function createStore({ storage, defaults, notify, onMonthLoaded }) {
     });
 
   async function load(wanted) {
+    if (!held.pending.some(wanted)) return;
     held = await loadParts(storage, held, wanted);
+    publish();
   }
 
   async function store(book, { draft = held.index, before = held.book, ...options } = {}) {
@@ -62,75 +63,69 @@ export function createStore({ storage, defaults, notify, onMonthLoaded }) {
     publish();
   }
 
-  const open = () =>
-    enqueue(async () => {
-      const { index, problem } = await readIndex(storage, INDEX_KEY);
-      if (index) return openIndex(index);
+  function openFound({ index = emptyIndex(emptyBook(defaults())), trouble }) {
+    return trouble ? notify({ type: 'openFailed', trouble }) : openIndex(index);
+  }
 
-      // After a failed read, iOS gives null for the same key. That is no fresh install.
-      const copy = await readIndex(storage, INDEX_COPY_KEY);
-      hasMetTrouble ||= problem !== 'absent' || copy.problem !== 'absent';
-      if (!hasMetTrouble) return openIndex(emptyIndex(emptyBook(defaults())));
-
-      const trouble = copy.index ? 'repairable' : 'unreadable';
-      return notify({ type: 'openFailed', trouble: problem === 'newer' ? 'newer' : trouble });
-    });
+  const open = () => enqueue(async () => openFound(await finder.find()));
 
   /** Opens from the index's copy or, lacking one, starts again in slots that were never used. */
   const repair = () =>
     enqueue(async () => {
-      const unusedSlot = Date.now();
-      const bytes = await storage.load(INDEX_KEY).catch(() => null);
-      if (bytes) await storage.save(`${INDEX_KEY}.${unusedSlot}`, bytes);
+      const found = await finder.find();
+      if (!found.trouble || found.trouble === 'newer') return openFound(found);
 
-      const { index = emptyIndex(emptyBook(defaults()), unusedSlot) } = await readIndex(
-        storage,
-        INDEX_COPY_KEY,
-      );
+      const unusedSlot = Date.now();
+      await finder.keepDamagedBytes(unusedSlot);
+      const index = found.index ?? emptyIndex(emptyBook(defaults()), unusedSlot);
       const outcome = await commit({ index, draft: index, parts: [] });
       await openIndex(index);
       return outcome;
     });
 
-  /** Reads the rest a month at a time, newest first, letting saves go in between. */
-  async function loadAll() {
-    while (held.pending.length) {
-      await enqueue(async () => {
-        const month = held.pending.map(monthOfPart).sort().at(-1);
-        if (!month) return;
-        await load((part) => monthOfPart(part) === month);
-        onMonthLoaded(held.book, month);
-        if (!held.pending.length) publish();
-      });
-    }
-    return enqueue(() => ({ book: held.book, damaged: held.index.current.damaged }));
+  /** Resolves to whether any month is still unread. */
+  async function loadNewestMonth() {
+    const month = held.pending.map(monthOfPart).sort().at(-1);
+    if (!month) return false;
+    held = await loadParts(storage, held, (part) => monthOfPart(part) === month);
+    onMonthLoaded(held.book, month);
+    if (!held.pending.length) publish();
+    return held.pending.length > 0;
   }
 
-  const loadMonths = (months) =>
-    enqueue(async () => {
-      await load((part) => isWithin(monthOfPart(part), months));
-      publish();
-    });
-
-  /** Commits `edit(book)`. An edit that touches an unread month runs again once that is read. */
-  const change = (edit, onProgress) =>
-    enqueue(async function attempt() {
-      const book = edit(held.book);
-      if (book === held.book) return null;
-
-      const months = changedParts(held.book, book).map(([part]) => monthOfPart(part));
-      const isTouched = (part) => months.includes(monthOfPart(part));
-      if (!held.pending.some(isTouched)) return store(book, { onProgress });
-      await load(isTouched);
-      return attempt();
-    });
-
+  /** Makes a job wait for the rest, which is read a month at a time with saves in between. */
   const whenLoaded =
     (job) =>
     async (...args) => {
-      await loadAll();
-      return enqueue(() => job(...args));
+      while (await enqueue(loadNewestMonth));
+      return enqueue(async () => {
+        // A restore that was undone meanwhile has left months to read again.
+        await load(() => true);
+        return job(...args);
+      });
     };
+
+  const loadAll = whenLoaded(() => ({ book: held.book, damaged: held.index.current.damaged }));
+
+  const loadMonths = (months) =>
+    enqueue(async () => {
+      held = await loadParts(storage, held, (part) => isWithin(monthOfPart(part), months));
+      publish();
+    });
+
+  /** An edit that touches an unread month runs again once that is read. */
+  async function storeEdit(edit, onProgress) {
+    const book = edit(held.book);
+    const months = changedParts(held.book, book).map(([part]) => monthOfPart(part));
+    const isTouched = (part) => months.includes(monthOfPart(part));
+    if (held.pending.some(isTouched)) {
+      await load(isTouched);
+      return storeEdit(edit, onProgress);
+    }
+
+    const finished = held.pending.length ? book : finishWhole(book);
+    return finished === held.book ? null : store(finished, { onProgress });
+  }
 
   /** The book being replaced keeps its slots, until the next restore. */
   const replace = whenLoaded((book, at, onProgress) => {
@@ -164,9 +159,9 @@ export function createStore({ storage, defaults, notify, onMonthLoaded }) {
   const retryDamaged = async () => {
     await whenLoaded(async () => {
       const { damaged } = held.index.current;
-      const { book, recovered } = await recoverParts(storage, held.book, damaged);
+      const { book, recovered } = await recoverParts(storage, held.book, damaged, defaults());
       const remaining = damaged.filter((entry) => !recovered.includes(entry));
-      return store(book, {
+      return store(finishWhole(book), {
         draft: withEdition(held.index, { damaged: remaining }),
         obsoleteKeys: damagedKeys({ damaged: recovered }),
       });
@@ -187,7 +182,8 @@ export function createStore({ storage, defaults, notify, onMonthLoaded }) {
     repair,
     loadAll,
     loadMonths,
-    change,
+    change: (edit) => enqueue(() => storeEdit(edit)),
+    changeWhole: whenLoaded(storeEdit),
     replace,
     swapEditions,
     retryDamaged,

@@ -12,6 +12,16 @@ const MONTHS_AT_START = 7;
 
 export const monthOfPart = (part) => describePart(part).month;
 
+/** Damage can leave well-formed records that no screen would find and no restore would accept. */
+function isInPlace(book, part, records) {
+  const { collection, month } = describePart(part);
+  if (!month) return true;
+  if (!records.length) return false;
+  if (collection !== 'trips') return records.every(({ date }) => monthOf(date) === month);
+  const shiftIds = new Set(book.shifts[month]?.map(({ id }) => id));
+  return records.every(({ shiftId }) => shiftIds.has(shiftId));
+}
+
 /** Reads the pending parts that pass `wanted`. One that cannot be read is set aside as damaged. */
 export async function loadParts(storage, held, wanted) {
   // Sorted, so that a month's shifts come before its trips.
@@ -24,7 +34,7 @@ export async function loadParts(storage, held, wanted) {
   let { index, book } = held;
   parts.forEach((part, position) => {
     if (!(part in index.current.live)) return;
-    if (values[position]) {
+    if (values[position] && isInPlace(book, part, values[position])) {
       book = withPart(book, part, values[position]);
       return;
     }
@@ -59,6 +69,14 @@ export async function loadForHome(storage, index, { language, today }) {
     (part) => !monthOfPart(part) || recent.includes(part),
   );
 
-  const running = runningShiftOf(held.book);
-  return loadParts(storage, held, (part) => running && monthOfPart(part) === monthOf(running.date));
+  // A restore at first launch replaces a book from before the notice, which undoing must not repeat.
+  const book = index.replaced?.undone
+    ? withSettings(held.book, { safetyAcknowledged: true })
+    : held.book;
+  const running = runningShiftOf(book);
+  return loadParts(
+    storage,
+    { ...held, book },
+    (part) => running && monthOfPart(part) === monthOf(running.date),
+  );
 }

@@ -18,12 +18,13 @@ export async function readPart(storage, part, slot) {
   }
 }
 
+// No UTF-16 unit takes more than three bytes, so an ordinary value need not be measured.
+export const isTooLarge = (text) =>
+  text.length * 3 > MAX_PART_BYTES && new TextEncoder().encode(text).length > MAX_PART_BYTES;
+
 export function encodePart(part, value) {
   const text = JSON.stringify(value);
-  // No UTF-16 unit takes more than three bytes, so an ordinary part need not be measured.
-  if (text.length * 3 > MAX_PART_BYTES && new TextEncoder().encode(text).length > MAX_PART_BYTES) {
-    throw new Refusal('partTooLarge', { part });
-  }
+  if (isTooLarge(text)) throw new Refusal('partTooLarge', { part });
   return text;
 }
 

@@ -4,16 +4,18 @@ import { reinstate } from '../../domain/book/reinstate';
 import { readPart } from './parts';
 
 /** Reads the damaged parts again. Gives the book with those that answered, and which they were. */
-export async function recoverParts(storage, book, damaged) {
+export async function recoverParts(storage, book, damaged, { language }) {
   const attempts = await Promise.all(
     damaged.map(async (entry) => ({
       entry,
       scale: entry.scale,
+      phoneLanguage: language,
       collection: describePart(entry.part).collection,
       value: await readPart(storage, entry.part, entry.slot),
     })),
   );
-  const readable = attempts.filter(({ value }) => value);
+  // A part can be damaged twice. Its later version goes in first, and so wins.
+  const readable = attempts.filter(({ value }) => value).reverse();
   const others = readable.filter(({ collection }) => collection !== 'trips');
   const withShifts = reinstate(book, others);
 

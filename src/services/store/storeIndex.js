@@ -1,5 +1,6 @@
 // The index names the slots in use. Saving it is the one point at which a change takes effect.
 import * as v from 'valibot';
+import { partShape } from '../../domain/book/partNames';
 import { instantShape, scaleShape, settingsShape } from '../../domain/shapes';
 import { slotKey } from './parts';
 
@@ -13,9 +14,9 @@ const slotShape = v.pipe(v.number(), v.safeInteger());
 const editionShape = v.object({
   scale: scaleShape,
   currency: settingsShape.entries.currency,
-  live: v.record(v.string(), slotShape),
+  live: v.record(partShape, slotShape),
   damaged: v.array(
-    v.object({ part: v.string(), slot: slotShape, scale: scaleShape, dismissed: v.boolean() }),
+    v.object({ part: partShape, slot: slotShape, scale: scaleShape, dismissed: v.boolean() }),
   ),
 });
 
@@ -42,17 +43,13 @@ export const emptyIndex = (book, firstSlot = 0) => ({
   kept: [],
 });
 
-/** Gives { index }, or { problem } as 'absent', 'newer' or 'unreadable'. */
-export async function readIndex(storage, key) {
+/** Gives { index }, or { isNewer } for a later format, or neither for damaged text. */
+export function parseIndex(text) {
   try {
-    const text = await storage.load(key);
-    if (text === null) return { problem: 'absent' };
     const json = JSON.parse(text);
-    return json.version > FORMAT_VERSION
-      ? { problem: 'newer' }
-      : { index: v.parse(indexShape, json) };
+    return json.version > FORMAT_VERSION ? { isNewer: true } : { index: v.parse(indexShape, json) };
   } catch {
-    return { problem: 'unreadable' };
+    return {};
   }
 }
 
