@@ -5,7 +5,7 @@ import { datesIn, daysBetween, latestDate, plusDays, weekdayOf, weekOf } from '.
 import { daysIn } from './days';
 import { periodOf, spanOfMonths, stepPeriod } from './periods';
 
-export function rotaMarkOn({ anchor, cycle }, date) {
+function rotaMarkOn({ anchor, cycle }, date) {
   const position = daysBetween(anchor, date) % cycle.length;
   return cycle.at(position);
 }

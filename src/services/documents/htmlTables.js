@@ -42,8 +42,9 @@ export function htmlTables({ columns, groups, grandCaption }, wording) {
     });
 
   const texts = new Map(allRows.map((row) => [row, textsOf(row)]));
+  const subtotals = groups.map(({ rows }) => totalsOf(rows));
   const grandTotals = totalsOf(allRows);
-  const { widths, typeSize } = tableLayout(cells, [...texts.values(), grandTotals]);
+  const { widths, typeSize } = tableLayout(cells, [...texts.values(), ...subtotals, grandTotals]);
 
   const cell = (tag, text, index) =>
     `<${tag} class="${cells[index].kind}">${escapeHtml(text)}</${tag}>`;
@@ -69,7 +70,7 @@ export function htmlTables({ columns, groups, grandCaption }, wording) {
 ${rows.map(body).join('')}<tbody class="totals">${line('td', totals)}</tbody></table>`;
 
   return (
-    groups.map(({ caption, rows }) => table(caption, rows, totalsOf(rows))).join('') +
+    groups.map(({ caption, rows }, index) => table(caption, rows, subtotals[index])).join('') +
     (grandCaption ? table(grandCaption, [], grandTotals) : '')
   );
 }
