@@ -25,7 +25,6 @@ export const DayCell = memo(function DayCell({
   const { colors } = useTheme();
   const { t, format } = useWording();
   const hasRevenue = revenue !== null;
-  const Frame = onPress ? Tap : View;
 
   const name = [
     format.date(date, 'spoken'),
@@ -34,20 +33,22 @@ export const DayCell = memo(function DayCell({
     edge && t(`calendar.${edge}`),
   ];
 
+  const cover = {
+    'aria-label': name.filter(Boolean).join(', '),
+    style: [styles.cover, isToday && [styles.today, { borderColor: colors.onSurface }]],
+  };
+
+  // The figures are abbreviations for the eye; the cover over them carries the day's full name.
   return (
-    <Frame
-      accessible
-      aria-label={name.filter(Boolean).join(', ')}
+    <View
       style={[
         styles.cell,
-        styles[edge],
-        { borderColor: colors.primary },
+        edge && [styles[edge], { borderColor: colors.primary }],
         isTinted && { backgroundColor: colors.primaryContainer },
       ]}
-      {...(onPress ? { onPress: () => onPress(date) } : { role: 'img' })}
     >
-      {isToday && <View style={[styles.todayRing, { borderColor: colors.onSurface }]} />}
       <Text
+        aria-hidden
         variant={isToday ? 'labelLarge' : 'bodyMedium'}
         tone={isMuted ? 'onSurfaceVariant' : 'onSurface'}
         maxFontSizeMultiplier={GRID_TEXT_GROWTH}
@@ -67,7 +68,16 @@ export const DayCell = memo(function DayCell({
       ) : (
         mark && <Icon name={MARK_LOOKS[mark].icon} tone={MARK_LOOKS[mark].tone} size="small" />
       )}
-    </Frame>
+      {onPress ? (
+        <Tap
+          {...cover}
+          pressedStyle={{ backgroundColor: colors.outline }}
+          onPress={() => onPress(date)}
+        />
+      ) : (
+        <View {...cover} accessible role="img" />
+      )}
+    </View>
   );
 });
 
@@ -90,5 +100,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADIUS.card,
     borderBottomRightRadius: RADIUS.card,
   },
-  todayRing: { position: 'absolute', inset: 1, borderWidth: 2, borderRadius: RADIUS.control },
+  cover: { position: 'absolute', inset: 0, borderRadius: RADIUS.control },
+  today: { borderWidth: 2 },
 });

@@ -14,7 +14,11 @@ function RowContent({ icon, iconTone, leading, title, description, note, amount 
       <View style={layout.fill}>
         <View style={layout.spread}>
           <Text style={layout.shrink}>{title}</Text>
-          {amount && <Text variant="titleMedium">{amount}</Text>}
+          {amount && (
+            <Text variant="titleMedium" style={layout.pushRight}>
+              {amount}
+            </Text>
+          )}
         </View>
         {Boolean(description) && <Hint>{description}</Hint>}
         {Boolean(note) && <Hint numberOfLines={2}>{note}</Hint>}

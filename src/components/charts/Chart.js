@@ -56,7 +56,7 @@ export function Chart({ labels, largest, description, draw, onTap }) {
                 <SvgText
                   key={slot / labelEvery}
                   x={plot.x(slot)}
-                  y={plot.bottom + GAP.md}
+                  y={CHART_HEIGHT - GAP.xs}
                   textAnchor="middle"
                 >
                   {label}

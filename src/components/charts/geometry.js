@@ -1,7 +1,7 @@
 import { countTo } from '../../domain/lists';
 
 export const CHART_HEIGHT = 180;
-const MARGIN = { top: 10, right: 8, bottom: 22 };
+const MARGIN = { top: 10, right: 8, bottom: 26, left: 12 };
 const MOST_STEPS = 4;
 
 /** About how wide the longest of some labels is in the axis type, where CJK is wider than Latin. */
@@ -19,7 +19,7 @@ function ticksUpTo(largest, unit) {
 /** Where things go in a chart of `slots` equal columns whose values reach `largest`. */
 export function plotOf({ width, slots, largest, unit, tickLabel }) {
   const ticks = ticksUpTo(largest, unit);
-  const left = widestOf(ticks.map(tickLabel)) + MARGIN.right;
+  const left = widestOf(ticks.map(tickLabel)) + MARGIN.left;
   const right = width - MARGIN.right;
   const bottom = CHART_HEIGHT - MARGIN.bottom;
   const slotWidth = (right - left) / slots;

@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { HelperText } from 'react-native-paper';
 import { GAP } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Hint } from '../Text';
@@ -8,9 +7,9 @@ export function FieldError({ message }) {
   useAnnouncement(message);
   return (
     Boolean(message) && (
-      <HelperText type="error" role="alert" padding="none" style={styles.error}>
+      <Hint tone="error" role="alert">
         {message}
-      </HelperText>
+      </Hint>
     )
   );
 }
@@ -29,11 +28,10 @@ export function FieldFrame({ label, error, hint, isPaired, children }) {
 /** Two `isPaired` fields side by side, or stacked on a narrow phone. */
 export const FieldPair = ({ children }) => <View style={styles.pair}>{children}</View>;
 
-const NARROWEST_FIELD = 140;
+const NARROWEST_FIELD = 144;
 
 const styles = StyleSheet.create({
   field: { gap: GAP.xs },
   paired: { flexGrow: 1, flexBasis: NARROWEST_FIELD },
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.sm },
-  error: { paddingVertical: 0 },
 });

@@ -53,5 +53,10 @@ export const AutoSearches = memo(function AutoSearches({ savedSearches }) {
 });
 
 const styles = StyleSheet.create({
-  badge: { paddingHorizontal: GAP.sm, paddingVertical: 2, borderRadius: RADIUS.card },
+  badge: {
+    flexShrink: 0,
+    paddingHorizontal: GAP.sm,
+    paddingVertical: 2,
+    borderRadius: RADIUS.card,
+  },
 });

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useWording } from '../../contexts/WordingContext';
 import { useReadAloud } from '../../hooks/useReadAloud';
 import { Button } from '../Button';
@@ -11,7 +11,7 @@ export const ResultTools = memo(function ResultTools({ results, canSave, onOpenS
   const { voice, isReading, start, stop } = useReadAloud(results);
 
   return (
-    <View style={voice ? layout.wrap : layout.row}>
+    <View style={layout.wrap}>
       {voice ? (
         <Button
           kind="outlined"
@@ -21,13 +21,13 @@ export const ResultTools = memo(function ResultTools({ results, canSave, onOpenS
           onPress={isReading ? stop : start}
         />
       ) : (
-        <Hint variant="bodySmall" style={layout.fill}>
+        <Hint variant="bodySmall" style={styles.noVoice}>
           {voice === null && t('search.noVoice')}
         </Hint>
       )}
       <Button
         kind="filled"
-        grows={Boolean(voice)}
+        grows
         icon="bookmark-outline"
         label={t('common.save')}
         disabled={!canSave}
@@ -36,3 +36,5 @@ export const ResultTools = memo(function ResultTools({ results, canSave, onOpenS
     </View>
   );
 });
+
+const styles = StyleSheet.create({ noVoice: { flexGrow: 2, flexBasis: '45%' } });

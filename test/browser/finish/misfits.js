@@ -1,6 +1,6 @@
 /**
  * Runs in the page. Lists the text on top that spills out of its box, is cut off, lies over other
- * text, or is an amount broken across lines.
+ * text, or has a word or an amount broken across lines.
  */
 export function findMisfits() {
   const top = [...document.querySelectorAll('#root, [role=dialog], [role=alertdialog]')].at(-1);
@@ -41,8 +41,8 @@ export function findMisfits() {
     const layer = checkBoxes(node, rects);
     lines.push(...rects.map((rect) => ({ rect, node, layer })));
 
-    if (rectsOfEach(/\d[\d.,]{3,}\d/g).some((amount) => amount.length > 1)) {
-      misfits.push(`broken amount: ${node.data}`);
+    if (rectsOfEach(/\d[\d.,]{3,}\d|\p{Script=Latin}+/gu).some((pieces) => pieces.length > 1)) {
+      misfits.push(`broken: ${node.data}`);
     }
     const hidesOverflow = getComputedStyle(element).overflowY === 'hidden';
     if (hidesOverflow && element.scrollHeight > element.clientHeight + 4)
