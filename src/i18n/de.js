@@ -111,7 +111,7 @@ const strings = {
     cutoffToday: 'Heute Stichtag',
     ofGoal: '{{percent}} von {{goal}}',
     toGo: 'Noch {{amount}}',
-    donePlanned: '{{done}} gefahren · {{planned}} geplant',
+    donePlanned: '{{done}} gefahren · {{planned}}\u00a0geplant',
     remaining_one: 'Ab morgen noch {{count}} Schicht',
     remaining_other: 'Ab morgen noch {{count}} Schichten',
     reached: 'Ziel erreicht',

@@ -128,7 +128,7 @@ const strings = {
     unseen_other: '{{count, number}} nuevos',
   },
   running: {
-    start: 'Iniciar turno',
+    start: 'Abrir turno',
     end: 'Cerrar turno',
     addFare: 'Añadir cobro',
     erase: 'Borrar el último dígito',
