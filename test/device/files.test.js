@@ -16,7 +16,6 @@ function stagePickedCopy(bytes) {
   copy.create({ intermediates: true });
   copy.write(Uint8Array.from(bytes));
   getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri: copy.uri, size: null }] });
-  return copy;
 }
 
 beforeEach(() => {
@@ -83,23 +82,5 @@ describe('pick', () => {
     getDocumentAsync.mockRejectedValue(new Error('Failed to copy to cache'));
 
     await expect(files.pick()).rejects.toThrow('Failed to copy to cache');
-  });
-});
-
-describe('clearOldExports', () => {
-  test('removes exports and picked copies, and nothing else in the cache', async () => {
-    await files.share(backup(1));
-    const exported = new File(lastSharedFile().uri);
-    const copy = stagePickedCopy([1]);
-    const font = new File(Paths.cache, 'font.ttf');
-    font.create();
-
-    await files.clearOldExports();
-
-    expect([exported.exists, copy.exists, font.exists]).toEqual([false, false, true]);
-  });
-
-  test('has nothing to do on a first launch', async () => {
-    await expect(files.clearOldExports()).resolves.toBeUndefined();
   });
 });

@@ -7,14 +7,12 @@ const value = new Date(2027, 2, 16, 21, 15);
 const chosen = new Date(2027, 2, 20, 1, 30);
 const request = { mode: 'date', value, is24Hour: true, firstWeekday: 1 };
 
-test('gives the date chosen in a dialog that has the maximum and the first weekday', async () => {
-  const maximumDate = new Date(2028, 2, 16);
+test('gives the date chosen in a dialog that has the first weekday', async () => {
   RNCDatePicker.open.mockResolvedValue({ action: 'dateSetAction', timestamp: chosen.getTime() });
 
-  expect(await picker.open({ ...request, maximumDate })).toEqual(chosen);
+  expect(await picker.open(request)).toEqual(chosen);
   expect(RNCDatePicker.open.mock.lastCall[0]).toMatchObject({
     value: value.getTime(),
-    maximumDate: maximumDate.getTime(),
     firstDayOfWeek: 1,
   });
 });

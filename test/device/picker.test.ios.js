@@ -20,12 +20,9 @@ function showPicker(props) {
 }
 
 test("a date is a calendar in the app's language and theme", () => {
-  const maximumDate = new Date(2028, 2, 16);
-
-  expect(showPicker({ maximumDate, dark: true }).props).toMatchObject({
+  expect(showPicker({ dark: true }).props).toMatchObject({
     displayIOS: 'inline',
     date: value.getTime(),
-    maximumDate: maximumDate.getTime(),
     locale: 'ja@fw=mon;hours=h23',
     themeVariant: 'dark',
   });

@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { EXPORTS_FOLDER, shareContent } from './shareSheet';
+import { clearEarlierShares, shareContent } from './shareSheet';
 
 // Where in the cache expo-document-picker puts its copies, on both phones.
 const PICKED_COPIES_FOLDER = 'DocumentPicker';
@@ -21,10 +21,9 @@ async function pick() {
 }
 
 async function clearOldExports() {
-  for (const name of [EXPORTS_FOLDER, PICKED_COPIES_FOLDER]) {
-    const folder = new Directory(Paths.cache, name);
-    if (folder.exists) folder.delete();
-  }
+  clearEarlierShares();
+  const pickedCopies = new Directory(Paths.cache, PICKED_COPIES_FOLDER);
+  if (pickedCopies.exists) pickedCopies.delete();
 }
 
 export const files = { share, pick, clearOldExports };

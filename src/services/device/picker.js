@@ -4,12 +4,11 @@ import { Platform, StyleSheet } from 'react-native';
 const ICU_WEEKDAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
 
 /** Resolves with the chosen moment, or with null when the dialog is dismissed. */
-function open({ mode, value, maximumDate, is24Hour, firstWeekday }) {
+function open({ mode, value, is24Hour, firstWeekday }) {
   return new Promise((resolve, reject) => {
     DateTimePickerAndroid.open({
       mode,
       value,
-      maximumDate,
       is24Hour,
       firstDayOfWeek: firstWeekday,
       onValueChange: (_event, date) => resolve(date),
@@ -19,17 +18,7 @@ function open({ mode, value, maximumDate, is24Hour, firstWeekday }) {
   });
 }
 
-function Inline({
-  mode,
-  value,
-  maximumDate,
-  is24Hour,
-  firstWeekday,
-  language,
-  dark,
-  label,
-  onChange,
-}) {
+function Inline({ mode, value, is24Hour, firstWeekday, language, dark, label, onChange }) {
   // iOS has no props for the first weekday or the clock style: it reads both from the locale.
   const locale = `${language}@fw=${ICU_WEEKDAYS[firstWeekday]};hours=${is24Hour ? 'h23' : 'h12'}`;
 
@@ -38,7 +27,6 @@ function Inline({
       mode={mode}
       display={mode === 'date' ? 'inline' : 'spinner'}
       value={value}
-      maximumDate={maximumDate}
       locale={locale}
       themeVariant={dark ? 'dark' : 'light'}
       accessibilityLabel={label}

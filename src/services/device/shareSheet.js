@@ -4,8 +4,9 @@ import { shareAsync } from 'expo-sharing';
 import { fileTypeOf } from './fileTypes';
 import { createJobQueue } from './jobQueue';
 
-/** In the cache. Files stay until a later launch, as the receiving app reads them in its own time. */
-export const EXPORTS_FOLDER = 'Exports';
+const exportsFolder = () => new Directory(Paths.cache, 'Exports');
+
+let hasSharedSinceLaunch = false;
 
 // Android refuses a second share while one is open.
 const inTurn = createJobQueue();
@@ -13,7 +14,8 @@ const inTurn = createJobQueue();
 // The sheet reports a cancel as it does a success, so both resolve.
 function shareExport(name, fill) {
   return inTurn(async () => {
-    const folder = new Directory(Paths.cache, EXPORTS_FOLDER);
+    hasSharedSinceLaunch = true;
+    const folder = exportsFolder();
     folder.create({ idempotent: true });
     const file = new File(folder, name);
     await fill(file);
@@ -32,4 +34,10 @@ export function shareContent(name, content, options = {}) {
 /** Shares a file that a library wrote under a random name, renaming it first. */
 export function shareTemporaryFile(name, uri) {
   return shareExport(name, (file) => new File(uri).move(file, { overwrite: true }));
+}
+
+/** What this launch shared stays until a later one: the receiving app reads it in its own time. */
+export function clearEarlierShares() {
+  const folder = exportsFolder();
+  if (!hasSharedSinceLaunch && folder.exists) folder.delete();
 }
