@@ -1,4 +1,4 @@
-import { NativeModules, Platform } from 'react-native';
+import { NativeModules, Platform, ReactNativeVersion } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -10,6 +10,10 @@ jest.mock(
 );
 
 setUpTests();
+
+// The preset reports version 1000, which sends React Navigation down a path that no phone takes.
+const { major, minor, patch } = ReactNativeVersion;
+Object.assign(Platform.constants.reactNativeVersion, { major, minor, patch });
 
 // The date picker looks these up as it is imported.
 if (Platform.OS === 'android') {
