@@ -3,6 +3,7 @@ import { useTheme } from 'react-native-paper';
 import { GAP, RADIUS, TOUCH_TARGET } from '../constants/theme';
 import { Icon } from './Icon';
 import { layout } from './layout';
+import { choiceRoles } from './options';
 import { Tap } from './Tap';
 import { Hint, Text } from './Text';
 
@@ -46,20 +47,20 @@ export function ChipRow({ scrolls, ...props }) {
 }
 
 /**
- * Chips for { value, label, icon } options. `chosen` is one value, or a list where several can be
- * on. `label` is shown above them; `name` only names the group for screen readers.
+ * Chips for { value, label, icon } options. `label` is shown above them; `name` only names the
+ * group for screen readers.
  */
 export function Choices({ label, name = label, options, chosen, onChoose, scrolls }) {
-  const isMultiple = Array.isArray(chosen);
+  const { groupRole, role, isChosen } = choiceRoles(chosen);
   return (
     <View>
       {label && <Hint>{label}</Hint>}
-      <ChipRow role={isMultiple ? 'group' : 'radiogroup'} aria-label={name} scrolls={scrolls}>
+      <ChipRow role={groupRole} aria-label={name} scrolls={scrolls}>
         {options.map(({ value, ...option }) => (
           <Chip
             key={value}
-            role={isMultiple ? 'checkbox' : 'radio'}
-            isChosen={isMultiple ? chosen.includes(value) : chosen === value}
+            role={role}
+            isChosen={isChosen(value)}
             onPress={() => onChoose(value)}
             {...option}
           />

@@ -8,6 +8,7 @@ export function Text({ variant = 'bodyLarge', tone = 'onSurface', centered, styl
   return (
     <PaperText
       variant={variant}
+      lineBreakStrategyIOS="hangul-word"
       style={[styles.digits, { color: colors[tone] }, centered && styles.centered, style]}
       {...props}
     />

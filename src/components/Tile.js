@@ -48,10 +48,10 @@ export function Tile({ label, value, phrase, caption, tone = 'primary', onPress 
 export const Tiles = ({ children }) => <View style={styles.tiles}>{children}</View>;
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.sm },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', rowGap: GAP.sm, columnGap: '2%' },
   tile: {
     flexGrow: 1,
-    minWidth: '48%',
+    minWidth: '48.9%',
     maxWidth: '100%',
     alignItems: 'center',
     justifyContent: 'flex-start',

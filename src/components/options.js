@@ -1,7 +1,13 @@
 import { EXPENSE_CATEGORIES, FARE_SOURCES, DAY_MARKS } from '../constants/choices';
 import { EXPENSE_ICONS, FARE_SOURCE_ICONS, MARK_LOOKS } from '../constants/icons';
-import { monthOf, weekdaysFrom } from '../domain/dates';
+import { monthOf } from '../domain/dates';
 import { monthsOfYear } from '../domain/periods';
+
+/** `chosen` is one value, or a list where several can be on. */
+export const choiceRoles = (chosen) =>
+  Array.isArray(chosen)
+    ? { groupRole: 'group', role: 'checkbox', isChosen: (value) => chosen.includes(value) }
+    : { groupRole: 'radiogroup', role: 'radio', isChosen: (value) => chosen === value };
 
 /** Options for values that the string tables name under `group`. */
 export const optionsOf = (t, group, values, icons = {}) =>
@@ -12,9 +18,6 @@ export const categoryOptions = (t) => optionsOf(t, 'category', EXPENSE_CATEGORIE
 
 export const markOptions = (t) =>
   DAY_MARKS.map((value) => ({ value, label: t(`mark.${value}`), icon: MARK_LOOKS[value].icon }));
-
-export const weekdayOptions = ({ format, firstWeekday }) =>
-  weekdaysFrom(firstWeekday).map((value) => ({ value, label: format.weekday(value) }));
 
 export const monthOptions = (format, year) =>
   monthsOfYear({ start: `${year}-01-01` }).map(({ start }) => ({

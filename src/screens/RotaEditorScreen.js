@@ -1,9 +1,9 @@
 import { FormProvider } from 'react-hook-form';
 import { Card } from '../components/Card';
-import { ChoiceField } from '../components/fields/ChoiceFields';
+import { ChoiceField, WeekdaysField } from '../components/fields/ChoiceFields';
 import { DateField } from '../components/fields/DateField';
 import { FieldError } from '../components/fields/FieldFrame';
-import { optionsOf, weekdayOptions } from '../components/options';
+import { optionsOf } from '../components/options';
 import { CycleField } from '../components/rota/CycleField';
 import { RotaPreview } from '../components/rota/RotaPreview';
 import { EditorScreen } from '../components/StackedScreen';
@@ -13,10 +13,9 @@ import { useToday } from '../hooks/useClock';
 import { useRotaEditor } from '../hooks/useRotaEditor';
 
 export function RotaEditorScreen() {
-  const wording = useWording();
   const today = useToday();
   const { form, pattern, patterns, hasWorkday, preview, fill } = useRotaEditor(today);
-  const { t } = wording;
+  const { t } = useWording();
 
   return (
     <EditorScreen title={t('rota.title')} saveLabel={t('rota.fill')} onSave={fill}>
@@ -27,13 +26,7 @@ export function RotaEditorScreen() {
             label={t('rota.pattern')}
             options={optionsOf(t, 'rota.patterns', patterns)}
           />
-          {pattern === 'weekdays' && (
-            <ChoiceField
-              name="weekdays"
-              label={t('rota.workdays')}
-              options={weekdayOptions(wording)}
-            />
-          )}
+          {pattern === 'weekdays' && <WeekdaysField label={t('rota.workdays')} />}
           {pattern === 'custom' && <CycleField />}
           {!hasWorkday && <FieldError message={form.formState.errors.pattern?.message} />}
         </Card>

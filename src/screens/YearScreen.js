@@ -63,7 +63,8 @@ export function YearScreen() {
     <StackedScreen title={t('year.title')}>
       <DamageNotice />
       <Pager
-        title={format.range(year, 'dayInYear')}
+        title={format.date(year.start, 'year')}
+        subtitle={format.range(year, 'dayInYear')}
         previousLabel={t('year.previous')}
         nextLabel={t('year.next')}
         onStep={(step) => setYearsAway(yearsAway + step)}

@@ -6,7 +6,6 @@ import { Button, ButtonRow } from '../Button';
 import { Choices } from '../Chip';
 import { layout } from '../layout';
 import { markOptions } from '../options';
-import { Hint } from '../Text';
 
 /** `brush` is the mark that a tap paints, 'clear', or null outside plan mode. */
 export const PlanTools = memo(function PlanTools({ brush, onBrush }) {
@@ -35,20 +34,20 @@ export const PlanTools = memo(function PlanTools({ brush, onBrush }) {
   }
 
   return (
-    <>
-      <Choices
-        name={t('calendar.plan')}
-        options={[
-          ...markOptions(t),
-          { value: 'clear', label: t('calendar.clearPlan'), icon: 'eraser' },
-        ]}
-        chosen={brush}
-        onChoose={onBrush}
-      />
-      <View style={layout.row}>
-        <Hint style={layout.fill}>{t('calendar.paintHint')}</Hint>
-        <Button kind="filled" label={t('common.done')} onPress={() => onBrush(null)} />
+    <View style={layout.row}>
+      <View style={layout.fill}>
+        <Choices
+          label={t('calendar.paintHint')}
+          name={t('calendar.plan')}
+          options={[
+            ...markOptions(t),
+            { value: 'clear', label: t('calendar.clearPlan'), icon: 'eraser' },
+          ]}
+          chosen={brush}
+          onChoose={onBrush}
+        />
       </View>
-    </>
+      <Button kind="filled" label={t('common.done')} onPress={() => onBrush(null)} />
+    </View>
   );
 });

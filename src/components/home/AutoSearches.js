@@ -27,6 +27,7 @@ const SearchChip = memo(function SearchChip({ search }) {
         <Text
           variant="labelMedium"
           tone="onTertiary"
+          centered
           style={[styles.badge, { backgroundColor: colors.tertiary }]}
         >
           {t('home.unseen', { count: unseen })}

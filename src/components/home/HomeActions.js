@@ -65,6 +65,6 @@ const styles = StyleSheet.create({
     minHeight: DIAMETER,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: GAP.xs,
+    padding: GAP.sm,
   },
 });

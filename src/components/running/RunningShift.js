@@ -87,6 +87,6 @@ export function RunningShift({ shift, target }) {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: GAP.sm + GAP.xs, paddingTop: GAP.sm, gap: GAP.xs },
+  card: { marginTop: GAP.xs, padding: GAP.sm + GAP.xs, paddingTop: GAP.sm, gap: GAP.xs },
   takings: { gap: GAP.xs, paddingHorizontal: GAP.xs },
 });

@@ -6,21 +6,20 @@ import { filtersAsTyped, filtersForm } from '../../domain/entry/searchForm';
 import { NO_CRITERIA } from '../../domain/search/matching';
 import { useEntryForm, useFieldRules } from '../../hooks/useEntryForm';
 import { Button, ButtonRow } from '../Button';
-import { ChoiceField } from '../fields/ChoiceFields';
+import { ChoiceField, WeekdaysField } from '../fields/ChoiceFields';
 import { DateField } from '../fields/DateField';
 import { FieldPair } from '../fields/FieldFrame';
 import { AmountField } from '../fields/NumberFields';
 import { TextField } from '../fields/TextField';
 import { TimeField } from '../fields/TimeField';
-import { fareSourceOptions, weekdayOptions } from '../options';
+import { fareSourceOptions } from '../options';
 import { Sheet } from '../Sheet';
 import { Hint } from '../Text';
 
 /** Filters apply as they are typed, whenever they all make sense. */
 export function FiltersSheet({ criteria, countLabel, onChange, onClose }) {
-  const wording = useWording();
   const rules = useFieldRules();
-  const { t, write } = wording;
+  const { t, write } = useWording();
   const form = useEntryForm(filtersForm, filtersAsTyped(criteria, write));
 
   const apply = useEffectEvent((values) => {
@@ -52,11 +51,7 @@ export function FiltersSheet({ criteria, countLabel, onChange, onClose }) {
   return (
     <Sheet title={t('search.filters')} onClose={onClose} footer={footer}>
       <FormProvider {...form}>
-        <ChoiceField
-          name="weekdays"
-          label={t('search.weekdays')}
-          options={weekdayOptions(wording)}
-        />
+        <WeekdaysField label={t('search.weekdays')} />
         <FieldPair>
           <TimeField name="timeFrom" label={t('search.timeFrom')} next="timeTo" isPaired />
           <TimeField name="timeTo" label={t('search.timeTo')} isPaired />

@@ -76,7 +76,7 @@ export function enlargeText(factor) {
   const rules = Array.from({ length: 60 }, (_, size) =>
     ['font-size', 'line-height'].map(
       (property) =>
-        `[style*="${property}: ${size}px"]:not([style*="material-community"]) { ${property}: ${size * factor}px !important }`,
+        `[style*="${property}: ${size}px"]:not(svg *, [style*="material-community"]) { ${property}: ${size * factor}px !important }`,
     ),
   );
   const sheet = new CSSStyleSheet();
