@@ -6,6 +6,13 @@ const [ShownContext, useShownDialogs] = guardedContext('ShownDialogs');
 const [DialogContext, useDialogs] = guardedContext('Dialogs');
 export { useDialogs, useShownDialogs };
 
+// An Undo is handed the one that it pushed off the screen, so that it can offer that next.
+const inPlaceOf = (last, { message, onUndo, displaced = last?.onUndo && last }) => ({
+  message,
+  onUndo: onUndo && (() => onUndo(displaced)),
+  serial: (last?.serial ?? 0) + 1,
+});
+
 export function DialogProvider({ children }) {
   const [questions, setQuestions] = useState([]);
   const [toast, setToast] = useState(null);
@@ -31,8 +38,8 @@ export function DialogProvider({ children }) {
           setQuestions((waiting) => [...waiting, asked]);
         }),
 
-      /** Shows { message, onUndo }, or with null takes the message down. */
-      toast: (next) => setToast((last) => next && { ...next, serial: (last?.serial ?? 0) + 1 }),
+      /** Shows { message, onUndo(displaced) }, or with null takes the message down. */
+      toast: (next) => setToast((last) => next && inPlaceOf(last, next)),
 
       /** Blocks the screen while `job(onProgress)` runs. */
       async during(title, job) {

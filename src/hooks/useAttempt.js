@@ -43,10 +43,12 @@ export function useAttempt() {
     const attemptUndoable = (action, message) =>
       attempt(async () => {
         const undo = await action();
-        // A failed undo is offered again, since it holds the only copy.
-        const offer = () =>
-          dialogs.toast({ message, onUndo: async () => (await attempt(undo)) || offer() });
-        offer();
+        async function onUndo(displaced) {
+          // A failed undo is offered again, since it holds the only copy.
+          const next = (await attempt(undo)) ? displaced : { message, onUndo, displaced };
+          if (next) dialogs.toast(next);
+        }
+        dialogs.toast({ message, onUndo });
       });
 
     /** Asks, removes, and offers Undo under the message `done`. */

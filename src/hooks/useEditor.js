@@ -40,16 +40,14 @@ export function useEditor(schemaOf, initialValues, unsavedTrips = NONE) {
   }, [form, unsavedTrips]);
 
   const beforeLeaving = useEffectEvent(async (event) => {
-    if (!unsavedInput()) {
-      isFinished.current = true;
-      drafts.drop(name);
-      return;
-    }
-    event.preventDefault();
-    if (await confirmDiscard()) {
-      isFinished.current = true;
+    if (unsavedInput()) {
+      event.preventDefault();
+      if (!(await confirmDiscard())) return;
+      // React Navigation does not raise the event again for this action.
       navigation.dispatch(event.data.action);
     }
+    isFinished.current = true;
+    drafts.drop(name);
   });
   useEffect(
     () => navigation.addListener('beforeRemove', (event) => beforeLeaving(event)),

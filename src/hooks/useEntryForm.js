@@ -1,5 +1,5 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useForm } from 'react-hook-form';
 import { useWording } from '../contexts/WordingContext';
 import { fieldRules } from '../domain/entry/fieldRules';
@@ -17,5 +17,16 @@ export function useFieldRules() {
 /** A form checked by `schemaOf(rules)` on blur and on save. */
 export function useEntryForm(schemaOf, defaultValues) {
   const schema = schemaOf(useFieldRules());
-  return useForm({ resolver: valibotResolver(schema), defaultValues, mode: 'onTouched' });
+  const form = useForm({ resolver: valibotResolver(schema), defaultValues, mode: 'onTouched' });
+
+  // The library rechecks only the field that changed, but another's error may depend on it.
+  useEffect(() => {
+    function recheck({ errors }) {
+      const wrongFields = Object.keys(errors);
+      if (wrongFields.length) form.trigger(wrongFields);
+    }
+    return form.subscribe({ formState: { values: true }, callback: recheck });
+  }, [form]);
+
+  return form;
 }
