@@ -20,8 +20,25 @@ async function exchange(entries) {
   return Object.fromEntries(keys.map((key, index) => [key, texts[index]]));
 }
 
+/** Runs in the page: every write fails, as on a full phone, until the function it gives is called. */
+function refuseWrites() {
+  const { put } = IDBObjectStore.prototype;
+  IDBObjectStore.prototype.put = () => {
+    throw new DOMException('The disk is full', 'QuotaExceededError');
+  };
+  return () => {
+    IDBObjectStore.prototype.put = put;
+  };
+}
+
 /** The stored keys and values, behind the app's back. */
 export const browserStorage = (page) => ({
   read: () => page.evaluate(exchange, []),
   write: (entries) => page.evaluate(exchange, entries),
+
+  async whileFull(steps) {
+    const allowWrites = await page.evaluateHandle(refuseWrites);
+    await steps();
+    await allowWrites.evaluate((allow) => allow());
+  },
 });
