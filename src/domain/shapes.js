@@ -36,7 +36,7 @@ export const instantShape = textThat(
 );
 export const scaleShape = v.picklist([0, 2]);
 
-export const shiftShape = v.object({
+const shiftShape = v.object({
   id,
   date,
   startTime: orNull(time),

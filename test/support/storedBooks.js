@@ -52,7 +52,7 @@ export async function entriesFor(book) {
 
 export const launchWith = async (book, options) => launch(await entriesFor(book), options);
 
-export const byId = (records) => [...records].sort((a, b) => (a.id < b.id ? -1 : 1));
+const byId = (records) => [...records].sort((a, b) => (a.id < b.id ? -1 : 1));
 
 /** A book as flat lists in a fixed order, for comparing. */
 export const listsOf = (book) => ({
