@@ -5,7 +5,7 @@ import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { memo, useEffect } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
+import { ThemeProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { DialogHost } from './src/components/dialogs/DialogHost';
 import { layout } from './src/components/layout';
@@ -29,8 +29,9 @@ const ThemedApp = memo(function ThemedApp({ themeChoice, ...entrance }) {
     shell.releaseSplash();
   }, [shell]);
 
+  // Not PaperProvider, which would undo the theme's reduced motion.
   return (
-    <PaperProvider theme={theme}>
+    <ThemeProvider theme={theme}>
       <StatusBar style={theme.dark ? 'light' : 'dark'} />
       {/* One for the whole app: one mounted under an open keyboard would never learn of it. */}
       <KeyboardAvoidingView behavior="padding" style={layout.fill}>
@@ -40,7 +41,7 @@ const ThemedApp = memo(function ThemedApp({ themeChoice, ...entrance }) {
           </DialogHost>
         </View>
       </KeyboardAvoidingView>
-    </PaperProvider>
+    </ThemeProvider>
   );
 });
 

@@ -11,7 +11,6 @@ export async function fillStorage(storage, book, today) {
     defaults: () => ({ ...book.settings, today }),
     notify() {},
     onMonthLoaded() {},
-    finishWhole: (whole) => whole,
   });
   await store.open();
   await store.change(() => book);

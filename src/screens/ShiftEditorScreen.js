@@ -35,7 +35,7 @@ export function ShiftEditorScreen({ route: { params } }) {
       )}
       <FormProvider {...form}>
         <WhenCard />
-        <TakingsCard isNew={!stored} settings={settings} onSubmit={save} />
+        <TakingsCard isNew={!stored} trips={trips} settings={settings} onSubmit={save} />
         <TripsCard shiftId={params.id} trips={trips} />
         {settings.tracked.includes('expenses') && <ExpensesCard />}
         <Card>

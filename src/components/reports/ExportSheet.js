@@ -3,9 +3,11 @@ import { Divider } from 'react-native-paper';
 import { useLogbook } from '../../contexts/LogbookContext';
 import { useWording } from '../../contexts/WordingContext';
 import { endedShiftsIn } from '../../domain/book/lookups';
+import { damagedPartsIn } from '../../domain/book/partNames';
 import { expensesIn, showsEarnings } from '../../domain/earnings';
 import { stepPeriod, yearOf } from '../../domain/periods';
 import { useExport } from '../../hooks/useExport';
+import { partsInWords } from '../../i18n/phrases';
 import { joinFacts } from '../../i18n/wording';
 import { Button, ButtonRow } from '../Button';
 import { Choices } from '../Chip';
@@ -17,8 +19,9 @@ import { Sheet } from '../Sheet';
 import { Hint } from '../Text';
 
 export function ExportSheet({ period, today, onClose }) {
-  const { book, isLoaded } = useLogbook();
-  const { t, format } = useWording();
+  const { book, damaged, isLoaded } = useLogbook();
+  const wording = useWording();
+  const { t, format } = wording;
   const { settings } = book;
   const [choice, setChoice] = useState('period');
   const [custom, setCustom] = useState(period);
@@ -35,6 +38,7 @@ export function ExportSheet({ period, today, onClose }) {
   const shiftCount = endedShiftsIn(book, range).length;
   const isEmpty = isLoaded && shiftCount === 0;
   const hasExpenses = expensesIn(book, range).length > 0;
+  const missing = damagedPartsIn(damaged, range);
   const tables = [
     { table: 'shifts', isBlocked: isEmpty },
     { table: 'trips', isBlocked: isEmpty },
@@ -78,6 +82,9 @@ export function ExportSheet({ period, today, onClose }) {
         <FieldError
           message={t(range.start > range.end ? 'fieldError.endBeforeStart' : 'refusal.emptyRange')}
         />
+      )}
+      {missing.length > 0 && (
+        <FieldError message={t('export.lacks', { parts: partsInWords(wording, missing) })} />
       )}
       <SwitchRow title={t('export.withTrips')} isOn={withTrips} onToggle={setWithTrips} />
       <ButtonRow>

@@ -1,9 +1,11 @@
 import { useWording } from '../../contexts/WordingContext';
+import { sumOf } from '../../domain/lists';
 import { Card } from '../Card';
 import { FieldPair } from '../fields/FieldFrame';
 import { AmountField, CountField, DecimalField } from '../fields/NumberFields';
+import { MismatchHint } from './MismatchHint';
 
-export function TakingsCard({ isNew, settings: { tracked, distanceUnit }, onSubmit }) {
+export function TakingsCard({ isNew, trips, settings: { tracked, distanceUnit }, onSubmit }) {
   const { t } = useWording();
   const field = (name) => ({
     name,
@@ -20,6 +22,7 @@ export function TakingsCard({ isNew, settings: { tracked, distanceUnit }, onSubm
         autoFocus={isNew}
         onSubmitEditing={onSubmit}
       />
+      {trips.length > 0 && <MismatchHint tripSum={sumOf(trips, 'fare')} />}
       <FieldPair>
         <CountField {...field('dispatchCount')} placeholder="0" />
         {tracked.includes('tripCount') && <CountField {...field('tripCount')} />}

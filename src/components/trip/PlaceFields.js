@@ -1,4 +1,5 @@
 import { Fragment, useState } from 'react';
+import { useFormContext } from 'react-hook-form';
 import { useWording } from '../../contexts/WordingContext';
 import { Suggestions } from '../fields/Suggestions';
 import { TextField } from '../fields/TextField';
@@ -8,6 +9,7 @@ const NAMES = ['pickupPlace', 'dropoffPlace'];
 /** Suggestions follow the driver from pickup to drop-off, so that two taps can fill both. */
 export function PlaceFields({ suggestions }) {
   const { t } = useWording();
+  const { setFocus } = useFormContext();
   const [active, setActive] = useState(NAMES[0]);
 
   return NAMES.map((name, index) => (
@@ -22,7 +24,7 @@ export function PlaceFields({ suggestions }) {
         <Suggestions
           name={name}
           candidates={suggestions[name]}
-          onPicked={() => setActive(NAMES[index + 1])}
+          onPicked={() => (index === 0 ? setFocus(NAMES[1]) : setActive(null))}
         />
       )}
     </Fragment>
