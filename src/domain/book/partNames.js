@@ -4,6 +4,8 @@ import { COLLECTION_SHAPES } from '../shapes';
 import { MONTHLY_COLLECTIONS } from './book';
 
 // The book is stored, and can be damaged, a part at a time: "settings", or "trips.2027-03".
+import { isWithin, monthOf } from '../dates';
+
 export const partName = (collection, month) => `${collection}.${month}`;
 
 export function describePart(part) {
@@ -19,3 +21,11 @@ function isPartName(part) {
 }
 
 export const partShape = v.pipe(v.string(), v.check(isPartName));
+
+/** The damaged months that an export of this range would lack. */
+export function damagedPartsIn(damaged, range) {
+  const months = { start: monthOf(range.start), end: monthOf(range.end) };
+  return damaged
+    .map(({ part }) => part)
+    .filter((part) => isWithin(describePart(part).month, months));
+}

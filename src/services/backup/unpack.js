@@ -1,7 +1,8 @@
+import { buf as crc32 } from 'crc-32';
 import JSZip from 'jszip';
 import { MAX_UNPACKED_BYTES } from '../../constants/limits';
 import { Refusal } from '../../domain/Refusal';
-import { crc32, listsChecksum } from './checksum';
+import { listsChecksum } from './checksum';
 import { DATA_FILE, MANIFEST_FILE } from './format';
 import { drain, joinBytes } from './zipStreams';
 

@@ -6,11 +6,16 @@ const BYTE_ORDER_MARK = '\ufeff';
 // Japanese Excel also starts a formula at the full-width signs.
 const FORMULA_START = /^\s*[=+\-@＝＋－＠]|^[\t\r]/;
 
-export function csvBytes({ columns, rows }, scale) {
+/** Where people write a decimal comma, Excel expects that, and semicolons between the cells. */
+export function csvBytes({ columns, rows }, scale, decimalMark) {
+  // Not a string, which would be escaped for its minus sign.
+  const numeral = (number) => ({ toString: () => String(number).replace('.', decimalMark) });
+
   const cell = ({ kind, read }, row) => {
-    const value = read(row) ?? null;
-    const isAmount = value !== null && (kind === 'money' || kind === 'rate');
-    return isAmount ? Number(toMajorText(value, scale)) : value;
+    const value = read(row);
+    if (typeof value !== 'number') return value;
+    const isAmount = kind === 'money' || kind === 'rate';
+    return numeral(isAmount ? Number(toMajorText(value, scale)) : value);
   };
 
   const text = Papa.unparse(
@@ -18,7 +23,7 @@ export function csvBytes({ columns, rows }, scale) {
       fields: columns.map((column) => column.title),
       data: rows.map((row) => columns.map((column) => cell(column, row))),
     },
-    { escapeFormulae: FORMULA_START },
+    { delimiter: decimalMark === ',' ? ';' : ',', escapeFormulae: FORMULA_START },
   );
   return new TextEncoder().encode(`${BYTE_ORDER_MARK}${text}\r\n`);
 }

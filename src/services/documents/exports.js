@@ -1,6 +1,5 @@
 import { endedShiftsIn } from '../../domain/book/lookups';
-import { describePart } from '../../domain/book/partNames';
-import { isWithin, monthOf } from '../../domain/dates';
+import { damagedPartsIn } from '../../domain/book/partNames';
 import { Refusal } from '../../domain/Refusal';
 import { fileName } from '../../i18n/fileName';
 import { csvBytes } from './csv';
@@ -16,10 +15,7 @@ const LETTER_REGIONS = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
 export function pdfJob({ book, damaged, range, withTrips, region }, wording) {
   if (!endedShiftsIn(book, range).length) throw new Refusal('emptyRange');
 
-  const months = { start: monthOf(range.start), end: monthOf(range.end) };
-  const missing = damaged
-    .map(({ part }) => part)
-    .filter((part) => isWithin(describePart(part).month, months));
+  const missing = damagedPartsIn(damaged, range);
   const page = LETTER_REGIONS.includes(region) ? LETTER : A4;
   return {
     html: workRecordHtml({ book, range, withTrips, missing, page }, wording),
@@ -34,6 +30,6 @@ export function csvFile({ book, range, table }, wording) {
   if (!contents.rows.length) throw new Refusal('emptyRange');
   return {
     name: fileName([wording.t(`export.table.${table}`), range.start, range.end], 'csv'),
-    bytes: csvBytes(contents, book.scale),
+    bytes: csvBytes(contents, book.scale, wording.decimalMark),
   };
 }

@@ -114,3 +114,9 @@ test('a file is named for its table and range, in the language in use', () => {
     'Rooflamp_乗務_2027-03-16_2027-04-15.csv',
   );
 });
+
+test('where the decimal mark is a comma, cells are parted by semicolons as Excel expects there', () => {
+  const german = dollarBook({ tracked: ['expenses'], commissionRate: 50, language: 'de' });
+  expect(linesOf(german, 'shifts')[1]).toBe('2027-03-19;17:00;04:00;1234,5;3;2;Rain;Rain: 512');
+  expect(linesOf(german, 'periods')[1]).toMatch(/;717,28;899;-181,72$/);
+});
