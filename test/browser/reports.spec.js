@@ -111,7 +111,7 @@ test('CSV files suit a spreadsheet, and an empty range is blocked', async ({ dri
   const shifts = await driver.sharedFile(() => driver.tap('Shifts CSV'));
   expect(shifts.name).toBe('Rooflamp_Shifts_2027-03-16_2027-04-15.csv');
   expect(linesOf(shifts)).toEqual([
-    '\ufeffDate,Start time,End time,Revenue,Dispatched pickups,Trips,Notes,Details',
+    '\ufeffDate,Start time,End time,Revenue,Dispatched pickups,Trip count,Notes,Details',
     '2027-03-16,18:00,03:00,40000,0,2,<b>&,Car: 305',
     `2027-03-19,18:00,,60000,0,1,"'=1+1",`,
   ]);

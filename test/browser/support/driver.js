@@ -4,7 +4,7 @@ import { browserStorage } from './browserStorage';
 import { createChecks } from './checks';
 import { startingWith } from './names';
 
-export const NOW = '2027-03-20T14:00';
+const NOW = '2027-03-20T14:00';
 const inTokyo = (wallClock) => new Date(`${wallClock}:00+09:00`);
 
 async function storedEntries(book) {
