@@ -23,7 +23,10 @@ export function createDriver(page) {
   const storage = browserStorage(page);
   const top = page.locator('#root, [role=dialog], [role=alertdialog]').last();
   const find = (role, name) => top.getByRole(role, { name, exact: true });
-  const text = (words) => top.getByText(words, { exact: true }).filter({ visible: true });
+  // A screen under an editor may stay laid out, hidden only from screen readers.
+  const uncovered = page.locator(':not([aria-hidden=true] *)');
+  const text = (words) =>
+    top.getByText(words, { exact: true }).and(uncovered).filter({ visible: true });
   const setClock = (wallClock) => page.clock.setSystemTime(inTokyo(wallClock));
   const firstScreen = () => find('button').first().waitFor();
 
