@@ -3,19 +3,16 @@ import { toMajorText } from '../../domain/money';
 
 // Without the mark, Excel reads UTF-8 as the system's own encoding.
 const BYTE_ORDER_MARK = '\ufeff';
-// Japanese Excel also starts a formula at the full-width signs.
-const FORMULA_START = /^\s*[=+\-@＝＋－＠]|^[\t\r]/;
+// Japanese Excel also starts a formula at the full-width signs. A plain negative number is none.
+const FORMULA_START = /^(?!-\d+([.,]\d+)?$)\s*[=+\-@＝＋－＠]|^[\t\r]/;
 
 /** Where people write a decimal comma, Excel expects that, and semicolons between the cells. */
 export function csvBytes({ columns, rows }, scale, decimalMark) {
-  // Not a string, which would be escaped for its minus sign.
-  const numeral = (number) => ({ toString: () => String(number).replace('.', decimalMark) });
-
   const cell = ({ kind, read }, row) => {
     const value = read(row);
     if (typeof value !== 'number') return value;
     const isAmount = kind === 'money' || kind === 'rate';
-    return numeral(isAmount ? Number(toMajorText(value, scale)) : value);
+    return String(isAmount ? Number(toMajorText(value, scale)) : value).replace('.', decimalMark);
   };
 
   const text = Papa.unparse(

@@ -65,7 +65,7 @@ test('earnings have no take-home or ratios while nothing is switched on', () => 
 
 test.each([
   ['ja', 'JPY', '123450'],
-  ['de', 'EUR', '1234.5'],
+  ['ko', 'EUR', '1234.5'],
 ])('dates and numbers stay plain in %s', (language, currency, revenue) => {
   expect(linesOf(dollarBook({ language, currency }), 'shifts')[1]).toContain(
     `2027-03-19,17:00,04:00,${revenue},`,
