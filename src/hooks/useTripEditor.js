@@ -33,7 +33,9 @@ export function useTripEditor({ id, date, shift }) {
 
   const { form, submit, finishWith } = useEditor(tripForm, () => {
     const pickupTime = likelyPickupTime({ ...shift, date }, previous, new Date());
-    return tripAsTyped(existing ?? { pickupTime }, write);
+    // A driver who counts passengers mostly has one.
+    const passengers = previous?.passengers ? 1 : null;
+    return tripAsTyped(existing ?? { pickupTime, passengers }, write);
   });
 
   const store = (values) => attempt(() => save({ id, shiftId: shift.id, ...values }));
