@@ -3,19 +3,17 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { memo, useMemo } from 'react';
 import { useTheme } from 'react-native-paper';
 import { enableScreens } from 'react-native-screens';
-import { StillLoading } from '../components/EmptyState';
 import { layout } from '../components/layout';
-import { Screen } from '../components/Screen';
 import { UnsavedTripsProvider } from '../contexts/UnsavedTripsContext';
 import { useBackgroundWork } from '../hooks/useBackgroundWork';
 import { useDraftOffer } from '../hooks/useDraftOffer';
-import { useMonthsLoaded } from '../hooks/useMonthsLoaded';
 import { ExpenseEditorScreen } from '../screens/ExpenseEditorScreen';
 import { PayEditorScreen } from '../screens/PayEditorScreen';
 import { RotaEditorScreen } from '../screens/RotaEditorScreen';
 import { ShiftEditorScreen } from '../screens/ShiftEditorScreen';
 import { TripEditorScreen } from '../screens/TripEditorScreen';
 import { YearScreen } from '../screens/YearScreen';
+import { recordEditorLayout, stackedLayout } from './stackLayouts';
 import { Tabs } from './Tabs';
 
 // Takes hidden tabs out of layout, and out of a screen reader's reach.
@@ -23,23 +21,6 @@ enableScreens();
 
 const Stack = createStackNavigator();
 const navigation = createNavigationContainerRef();
-
-/** An editor opens once its month has been read, so that it never shows a record without its trips. */
-function OnceRead({ date, children }) {
-  if (useMonthsLoaded({ start: date, end: date })) return children;
-  return (
-    <Screen>
-      <StillLoading />
-    </Screen>
-  );
-}
-
-// The key starts the form afresh for each record, as "Save and add another" needs.
-const recordEditor = ({ route: { params }, children }) => (
-  <OnceRead key={params.id} date={params.date}>
-    {children}
-  </OnceRead>
-);
 
 function Housekeeping() {
   useBackgroundWork();
@@ -66,15 +47,17 @@ export const RootStack = memo(function RootStack() {
   const options = {
     headerShown: false,
     cardStyle: layout.fill,
+    // The screen underneath stays laid out, so its list keeps its place.
+    detachPreviousScreen: false,
     ...(theme.animation.scale === 0 && { animation: 'none' }),
   };
 
   return (
     <UnsavedTripsProvider>
       <NavigationContainer ref={navigation} theme={themed} documentTitle={{ enabled: false }}>
-        <Stack.Navigator screenOptions={options}>
+        <Stack.Navigator screenOptions={options} screenLayout={stackedLayout}>
           <Stack.Screen name="Tabs" component={Tabs} />
-          <Stack.Group screenLayout={recordEditor}>
+          <Stack.Group screenLayout={recordEditorLayout}>
             <Stack.Screen name="ShiftEditor" getComponent={() => ShiftEditorScreen} />
             <Stack.Screen name="TripEditor" getComponent={() => TripEditorScreen} />
             <Stack.Screen name="ExpenseEditor" getComponent={() => ExpenseEditorScreen} />
