@@ -18,15 +18,12 @@ const KINDS = {
 
 /** A Material 3 button whose label wraps. Paper's cuts it, which loses words in large text. */
 export function Button({ label, icon, kind = 'text', isBusy, grows, ...props }) {
-  const { colors } = useTheme();
+  const { paint } = useTheme();
   const { ground, border, tone } = KINDS[kind];
-  const paint = {
-    backgroundColor: colors[ground],
-    borderColor: colors[border] ?? 'transparent',
-  };
+  const colouring = [ground && paint.ground(ground), border && paint.border(border)];
 
   return (
-    <Tap style={[styles.button, grows && styles.grows, paint]} aria-busy={isBusy} {...props}>
+    <Tap style={[styles.button, grows && styles.grows, colouring]} aria-busy={isBusy} {...props}>
       {isBusy ? <Spinner tone={tone} /> : icon && <Icon name={icon} tone={tone} size="small" />}
       <Text variant="titleMedium" tone={tone} centered style={layout.shrink}>
         {label}
@@ -56,6 +53,7 @@ const styles = StyleSheet.create({
     paddingVertical: GAP.xs,
     borderRadius: RADIUS.sheet,
     borderWidth: 1,
+    borderColor: 'transparent',
   },
   grows: { flexGrow: 1 },
   iconButton: { width: TOUCH_TARGET, alignItems: 'center' },

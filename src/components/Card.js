@@ -10,11 +10,11 @@ export const Heading = (props) => (
 
 /** `aside` stands at the right of the title. */
 export function Card({ title, aside, ground = 'surfaceVariant', style, children, ...props }) {
-  const { colors } = useTheme();
-  const paint = { backgroundColor: colors[ground], boxShadow: colors.cardShadow };
+  const { paint } = useTheme();
+  const colouring = [paint.ground(ground), paint.shadow];
 
   return (
-    <View style={[styles.card, paint, style]} role="group" aria-label={title} {...props}>
+    <View style={[styles.card, colouring, style]} role="group" aria-label={title} {...props}>
       {title && (
         <View style={layout.spread}>
           <Heading>{title}</Heading>

@@ -9,16 +9,16 @@ import { Hint, Text } from './Text';
 
 /** A chosen chip gets a tick, so that colour is not the only signal. */
 export function Chip({ label, icon, iconTone = 'primary', endIcon, isChosen, children, ...props }) {
-  const { colors } = useTheme();
+  const { paint } = useTheme();
   const tone = isChosen ? 'onSecondaryContainer' : 'onSurface';
   const leading = isChosen ? 'check' : icon;
-  const paint = isChosen
-    ? { backgroundColor: colors.secondaryContainer, borderColor: colors.secondary }
-    : { backgroundColor: colors.surface, borderColor: colors.outline };
+  const colouring = isChosen
+    ? [paint.ground('secondaryContainer'), paint.border('secondary')]
+    : [paint.ground('surface'), paint.border('outline')];
 
   return (
     <Tap aria-checked={isChosen} style={styles.target} {...props}>
-      <View style={[styles.chip, paint]}>
+      <View style={[styles.chip, colouring]}>
         {leading && <Icon name={leading} size="small" tone={isChosen ? tone : iconTone} />}
         <Text variant="labelLarge" tone={tone} style={layout.shrink}>
           {label}

@@ -22,7 +22,7 @@ export const DayCell = memo(function DayCell({
   isMuted,
   onPress,
 }) {
-  const { colors } = useTheme();
+  const { paint } = useTheme();
   const { t, format } = useWording();
   const hasRevenue = revenue !== null;
 
@@ -35,7 +35,7 @@ export const DayCell = memo(function DayCell({
 
   const cover = {
     'aria-label': name.filter(Boolean).join(', '),
-    style: [styles.cover, isToday && [styles.today, { borderColor: colors.onSurface }]],
+    style: [styles.cover, isToday && [styles.today, paint.border('onSurface')]],
   };
 
   // The figures are abbreviations for the eye; the cover over them carries the day's full name.
@@ -43,8 +43,8 @@ export const DayCell = memo(function DayCell({
     <View
       style={[
         styles.cell,
-        edge && [styles[edge], { borderColor: colors.primary }],
-        isTinted && { backgroundColor: colors.primaryContainer },
+        edge && [styles[edge], paint.border('primary')],
+        isTinted && paint.ground('primaryContainer'),
       ]}
     >
       <Text
@@ -69,11 +69,7 @@ export const DayCell = memo(function DayCell({
         mark && <Icon name={MARK_LOOKS[mark].icon} tone={MARK_LOOKS[mark].tone} size="small" />
       )}
       {onPress ? (
-        <Tap
-          {...cover}
-          pressedStyle={{ backgroundColor: colors.outline }}
-          onPress={() => onPress(date)}
-        />
+        <Tap {...cover} pressedStyle={paint.ground('outline')} onPress={() => onPress(date)} />
       ) : (
         <View {...cover} accessible role="img" />
       )}

@@ -15,12 +15,12 @@ export function Grid({
   chosen,
   onChoose,
 }) {
-  const { colors } = useTheme();
+  const { paint } = useTheme();
   const { groupRole, role, isChosen } = choiceRoles(chosen);
   // Rounded down, or the last column could be pushed onto the next row.
   const width = `${Math.floor(10_000 / columns) / 100}%`;
-  const on = { backgroundColor: colors.primary, borderColor: colors.primary };
-  const off = { backgroundColor: colors.surface, borderColor: colors.outline };
+  const on = [paint.ground('primary'), paint.border('primary')];
+  const off = [paint.ground('surface'), paint.border('outline')];
 
   return (
     <View>

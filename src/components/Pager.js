@@ -10,7 +10,7 @@ const TONE = 'onPrimaryContainer';
 
 /** A tinted banner that steps back and forth. With `onJump`, its title is a button too. */
 export function Pager({ title, subtitle, previousLabel, nextLabel, jumpLabel, onStep, onJump }) {
-  const { colors } = useTheme();
+  const { paint } = useTheme();
   const words = (
     <>
       <LiveText variant="titleMedium" tone={TONE} centered>
@@ -25,7 +25,7 @@ export function Pager({ title, subtitle, previousLabel, nextLabel, jumpLabel, on
   );
 
   return (
-    <View style={[styles.banner, { backgroundColor: colors.primaryContainer }]}>
+    <View style={[styles.banner, paint.ground('primaryContainer')]}>
       <IconButton
         icon="chevron-left"
         tone={TONE}

@@ -8,7 +8,7 @@ const FILL_MS = 500;
 
 /** Fills smoothly up to 100%, however far past it the figure is. */
 export function ProgressBar({ label, percent, tone }) {
-  const { colors } = useTheme();
+  const { paint } = useTheme();
   const capped = Math.min(100, percent);
   const shown = useSharedValue(0);
   const filling = useAnimatedStyle(() => ({
@@ -25,9 +25,9 @@ export function ProgressBar({ label, percent, tone }) {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={capped}
-      style={[styles.track, { backgroundColor: colors.outlineVariant }]}
+      style={[styles.track, paint.ground('outlineVariant')]}
     >
-      <Animated.View style={[styles.fill, { backgroundColor: colors[tone] }, filling]} />
+      <Animated.View style={[styles.fill, paint.ground(tone), filling]} />
     </View>
   );
 }

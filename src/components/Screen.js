@@ -45,7 +45,7 @@ export function Screen({
   scrolls = true,
   children,
 }) {
-  const { colors } = useTheme();
+  const { colors, paint } = useTheme();
   const insets = useSafeAreaInsets();
   const clearOfHomeBar = { paddingBottom: isTab ? 0 : insets.bottom };
 
@@ -70,7 +70,8 @@ export function Screen({
           style={[
             styles.footer,
             clearOfHomeBar,
-            { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
+            paint.ground('surface'),
+            paint.border('outlineVariant'),
           ]}
         >
           <View style={[layout.column, styles.footerContent]}>{footer}</View>

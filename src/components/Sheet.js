@@ -25,7 +25,7 @@ function useBackButton(onClose) {
 }
 
 function Panel({ title, onClose, footer, children }) {
-  const { colors } = useTheme();
+  const { colors, paint } = useTheme();
   const { t } = useWording();
   const insets = useSafeAreaInsets();
   const risen = useSharedValue(0);
@@ -43,9 +43,7 @@ function Panel({ title, onClose, footer, children }) {
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, styles.overlay, { paddingTop: insets.top + GAP.lg }]}
     >
-      <Animated.View
-        style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }, fading]}
-      >
+      <Animated.View style={[StyleSheet.absoluteFill, paint.ground('backdrop'), fading]}>
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={layout.fill} />
       </Animated.View>
       <Animated.View

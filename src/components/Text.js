@@ -1,15 +1,14 @@
 import { useEffect, useRef } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
-import { Text as PaperText, useTheme } from 'react-native-paper';
+import { AccessibilityInfo, Text as NativeText, StyleSheet } from 'react-native';
+import { useTheme } from 'react-native-paper';
 
-/** Paper's text, coloured by a role of the theme. */
+/** Text in one of Paper's variants, coloured by a role of the theme. */
 export function Text({ variant = 'bodyLarge', tone = 'onSurface', centered, style, ...props }) {
-  const { colors } = useTheme();
+  const { paint } = useTheme();
   return (
-    <PaperText
-      variant={variant}
+    <NativeText
       lineBreakStrategyIOS="hangul-word"
-      style={[styles.digits, { color: colors[tone] }, centered && styles.centered, style]}
+      style={[paint.type(variant), paint.ink(tone), centered && styles.centered, style]}
       {...props}
     />
   );
@@ -33,6 +32,5 @@ export function LiveText({ children, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  digits: { fontVariant: ['tabular-nums'] },
   centered: { textAlign: 'center' },
 });

@@ -11,16 +11,16 @@ import { Hint, Text } from './Text';
  * where there are words instead of a figure.
  */
 export function Tile({ label, value, phrase, caption, tone = 'primary', onPress }) {
-  const { colors } = useTheme();
+  const { paint } = useTheme();
   const words = { maxWidth: (useCardWidth() - GAP.sm) / 2 - 2 * GAP.xs - 2 };
   const Frame = onPress ? Tap : View;
-  const paint = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
+  const colouring = [paint.ground('surface'), paint.border('outlineVariant')];
 
   return (
     <Frame
       accessible
       aria-label={[label, value, phrase, caption].filter(Boolean).join(', ')}
-      style={[styles.tile, paint]}
+      style={[styles.tile, colouring]}
       {...(onPress ? { onPress } : { role: 'group' })}
     >
       <Hint centered style={words}>

@@ -11,9 +11,12 @@ export const BUNDLED_FONT = {
   regular: { fontFamily: 'MPLUS1p_400Regular', fontWeight: 'normal' },
   bold: { fontFamily: 'MPLUS1p_700Bold', fontWeight: 'normal' },
 };
+
+// The bundled font's digits are of equal width already.
+const SYSTEM = { fontFamily: 'System', fontVariant: ['tabular-nums'] };
 export const PHONE_FONT = {
-  regular: { fontFamily: 'System', fontWeight: 'normal' },
-  bold: { fontFamily: 'System', fontWeight: 'bold' },
+  regular: { ...SYSTEM, fontWeight: 'normal' },
+  bold: { ...SYSTEM, fontWeight: 'bold' },
 };
 
 // Material 3 roles. Secondary is the green of work and the goal; tertiary is the amber of pay.

@@ -1,5 +1,6 @@
 import { logsOfMonth, monthsOf } from './book/lookups';
-import { cacheByIdentity, groupInto, NONE } from './lists';
+import { cacheByIdentity } from './caches';
+import { groupInto, NONE } from './lists';
 import { addToTally, rowOf } from './statistics';
 import { hourOf, minutesAfter } from './times';
 

@@ -2,8 +2,8 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
 import { isExists } from 'date-fns/isExists';
-import { lightFormat } from 'date-fns/lightFormat';
 import { WEEKDAYS } from '../constants/choices';
 import { countTo } from './lists';
 
@@ -11,7 +11,7 @@ const numbersOf = (date) => [+date.slice(0, 4), date.slice(5, 7) - 1, +date.slic
 
 /** At noon, which no clock change skips. */
 export const toLocalDate = (date) => new Date(...numbersOf(date), 12);
-export const dateOf = (moment) => lightFormat(moment, 'yyyy-MM-dd');
+export const dateOf = (moment) => formatISO(moment, { representation: 'date' });
 
 export const isRealDate = (text) =>
   /^(19|2\d)\d\d-\d\d-\d\d$/.test(text) && isExists(...numbersOf(text));

@@ -25,12 +25,3 @@ export const upsert = (records, incoming, key = 'id') => [
 
 export const toggled = (items, item) =>
   items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
-
-/** Records are never changed in place, so a result holds for as long as its argument lives. */
-export function cacheByIdentity(compute) {
-  const results = new WeakMap();
-  return (argument) => {
-    if (!results.has(argument)) results.set(argument, compute(argument));
-    return results.get(argument);
-  };
-}

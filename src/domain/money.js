@@ -3,9 +3,12 @@ import Big from 'big.js';
 
 export const roundHalfUp = (amount) => Big(amount).round(0, Big.roundHalfUp).toNumber();
 
+// Its division stops at whole units, rounding half up.
+const Whole = Object.assign(Big(), { DP: 0, RM: Big.roundHalfUp });
+
 /** Null where there is nothing to divide by. */
 export const divideRounded = (amount, divisor) =>
-  divisor ? roundHalfUp(Big(amount).div(divisor)) : null;
+  divisor ? Whole(String(amount)).div(divisor).toNumber() : null;
 
 /** 1250 at scale 2 is "12.50". */
 export const toMajorText = (amount, scale) => Big(`${amount}e-${scale}`).toFixed(scale);

@@ -1,5 +1,6 @@
 import { latestDate } from './dates';
-import { cacheByIdentity, compareText } from './lists';
+import { cacheByIdentity } from './caches';
+import { compareText } from './lists';
 import { Refusal } from './Refusal';
 
 const STORED_AS = {

@@ -1,6 +1,7 @@
 import { endedLogsIn, logsOfMonth, monthsIn } from './book/lookups';
 import { isWithin, weekdaysFrom } from './dates';
-import { cacheByIdentity, compareText, countTo } from './lists';
+import { cacheByIdentity } from './caches';
+import { compareText, countTo } from './lists';
 import { divideRounded } from './money';
 import { afterLongestGap, hourOf } from './times';
 
@@ -70,7 +71,11 @@ const TOP_PLACES = 5;
 
 /** Ties share a rank, newer first. */
 function rank(oldestFirst) {
-  const top = [...oldestFirst]
+  // Sorting bare numbers first spares sorting years of shifts.
+  const lowest =
+    new Float64Array(oldestFirst.map((shift) => shift.revenue)).sort().at(-RANKED_SHIFTS) ?? 0;
+  const top = oldestFirst
+    .filter((shift) => shift.revenue >= lowest)
     .reverse()
     .sort((a, b) => b.revenue - a.revenue)
     .slice(0, RANKED_SHIFTS);

@@ -1,5 +1,5 @@
 import { monthsOf } from './book/lookups';
-import { cacheByIdentity } from './lists';
+import { cacheByIdentity } from './caches';
 import { fold, foldStored } from './search/fold';
 
 const SHOWN = 6;

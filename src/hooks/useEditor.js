@@ -1,9 +1,10 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useServices } from '../contexts/ServicesContext';
+import { valueSoFar } from '../domain/entry/fieldRules';
 import { NONE } from '../domain/lists';
 import { useAttempt } from './useAttempt';
-import { useEntryForm } from './useEntryForm';
+import { useEntryForm, useFieldRules } from './useEntryForm';
 import { useOneAtATime } from './useOneAtATime';
 
 /**
@@ -15,6 +16,7 @@ export function useEditor(schemaOf, initialValues, unsavedTrips = NONE) {
   const { name, params: { draft, ...params } = {} } = useRoute();
   const { drafts } = useServices();
   const { confirmDiscard } = useAttempt();
+  const rules = useFieldRules();
   const oneAtATime = useOneAtATime();
 
   const [untouched] = useState(initialValues);
@@ -62,8 +64,12 @@ export function useEditor(schemaOf, initialValues, unsavedTrips = NONE) {
       moveOn();
     });
 
-  const submit = (save, moveOn) =>
-    form.handleSubmit((values) => finishWith(() => save(values), moveOn))();
+  // `handleSubmit` redraws the whole form, which is only worth it to show errors.
+  function submit(save, moveOn) {
+    const finish = (values) => finishWith(() => save(values), moveOn);
+    const values = valueSoFar(schemaOf(rules), form.getValues());
+    return values ? finish(values) : form.handleSubmit(finish)();
+  }
 
   return { form, submit, finishWith };
 }

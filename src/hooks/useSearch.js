@@ -1,8 +1,8 @@
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useMemo, useState } from 'react';
 import { useLogbook, useLogbookActions } from '../contexts/LogbookContext';
 import { NO_CRITERIA, searchBook } from '../domain/search/matching';
 import { useAttempt } from './useAttempt';
-import { useNavigation } from '@react-navigation/native';
 
 /** The criteria in force and what they find. `request` is a saved search that Home has opened. */
 export function useSearch(request) {
@@ -30,11 +30,9 @@ export function useSearch(request) {
     if (request.id) attempt(() => actions.markSearchSeen(request.id));
   }, [request, navigation, attempt, actions]);
 
-  // The search bar answers first, and the list follows.
-  const listed = useDeferredValue(state.criteria);
   const found = useMemo(
-    () => (isLoaded ? searchBook({ shifts, trips }, listed) : null),
-    [isLoaded, shifts, trips, listed],
+    () => (isLoaded ? searchBook({ shifts, trips }, state.criteria) : null),
+    [isLoaded, shifts, trips, state.criteria],
   );
 
   const changers = useMemo(

@@ -1,5 +1,6 @@
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
+import { cacheByText } from '../domain/caches';
 import { dateFormats } from './dateFormats';
 import { LANGUAGE_TABLES, primaryTag, supportedLanguage } from './languages';
 import { numberFormats } from './numberFormats';
@@ -33,7 +34,8 @@ export function createWording({ language: tag, currency, scale, phone }) {
     // React and the PDF writer escape for themselves.
     interpolation: { escapeValue: false },
   });
-  const t = i18next.getFixedT(locale);
+  const plain = cacheByText((key) => i18next.t(key));
+  const t = (key, values) => (values ? i18next.t(key, values) : plain(key));
 
   const is24Hour = phone.uses24HourClock ?? conventions.uses24HourClock;
 

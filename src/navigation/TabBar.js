@@ -34,11 +34,11 @@ const TabButton = memo(function TabButton({ name, isActive, onOpen }) {
 
 /** As tall as its labels need. The stock bar has a fixed height, which cuts off Japanese ones. */
 export function TabBar({ state, navigation, insets }) {
-  const { colors } = useTheme();
-  const paint = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
+  const { paint } = useTheme();
+  const colouring = [paint.ground('surface'), paint.border('outlineVariant')];
 
   return (
-    <View style={[styles.bar, paint, { paddingBottom: insets.bottom }]}>
+    <View style={[styles.bar, colouring, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={[layout.column, styles.tabs]}>
         {state.routes.map(({ name }, index) => (
           <TabButton

@@ -45,7 +45,11 @@ export function SearchScreen({ route }) {
   const isFiltered = hasCriteria(criteria);
   const results = found?.[kind] ?? NONE;
   const countLabel =
-    found && countsInWords(wording, { shifts: found.shifts.length, trips: found.trips.length });
+    found &&
+    countsInWords(wording, {
+      shifts: found.shifts.length,
+      trips: found.all.length - found.shifts.length,
+    });
   const closeSheet = () => setSheet(null);
 
   function runSaved(search) {
@@ -102,7 +106,12 @@ export function SearchScreen({ route }) {
         onChange={change}
         onOpenFilters={() => setSheet('filters')}
       />
-      <Results results={results} header={header} empty={found ? nothingFound : <StillLoading />} />
+      <Results
+        results={results}
+        criteria={criteria}
+        header={header}
+        empty={found ? nothingFound : <StillLoading />}
+      />
 
       {sheet === 'filters' && (
         <FiltersSheet

@@ -24,7 +24,7 @@ import {
   withSearchEdited,
   withSearchSeen,
 } from '../domain/search/history';
-import { countInMonth } from '../domain/search/matching';
+import { countInMonth, entriesOfMonth } from '../domain/search/matching';
 import { talliesOfMonth } from '../domain/statistics';
 import { placeUses } from '../domain/suggestions';
 import { changedTerms } from '../domain/terms';
@@ -36,6 +36,7 @@ const instant = () => new Date().toISOString();
 // Done as each month arrives, so that no later tap has to go through all the years at once.
 function fillCaches(book, month) {
   talliesOfMonth(book, month);
+  entriesOfMonth(book, month);
   placeUses(book.trips[month] ?? NONE);
   for (const search of book.savedSearches) {
     if (search.auto) countInMonth(book, month, search.criteria);

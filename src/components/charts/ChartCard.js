@@ -17,7 +17,7 @@ import { Hint, LiveText } from '../Text';
  * part has its own opaque colour and square corners.
  */
 export function ChartCard({ title, scope, readout, children }) {
-  const { colors } = useTheme();
+  const { paint } = useTheme();
   const { snapshot } = useServices();
   const { t } = useWording();
   const { attempt } = useAttempt();
@@ -34,7 +34,7 @@ export function ChartCard({ title, scope, readout, children }) {
       <View
         ref={picture}
         collapsable={false}
-        style={[styles.picture, { backgroundColor: colors.surfaceVariant }]}
+        style={[styles.picture, paint.ground('surfaceVariant')]}
       >
         <Heading>{title}</Heading>
         <Hint>{scope}</Hint>

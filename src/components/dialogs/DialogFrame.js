@@ -8,7 +8,7 @@ import { Text } from '../Text';
 
 /** Without `onDismiss`, neither the backdrop nor Android's back button closes it. */
 export function DialogFrame({ title, onDismiss, children }) {
-  const { colors } = useTheme();
+  const { paint } = useTheme();
   const { t } = useWording();
   useAnnouncement(title);
 
@@ -19,7 +19,7 @@ export function DialogFrame({ title, onDismiss, children }) {
       onDismiss={onDismiss}
       overlayAccessibilityLabel={t('common.dismiss')}
       style={styles.margins}
-      contentContainerStyle={[styles.dialog, { backgroundColor: colors.raised }]}
+      contentContainerStyle={[styles.dialog, paint.ground('raised')]}
     >
       <View role="alertdialog" aria-modal aria-label={title} style={layout.shrink}>
         <ScrollView tabIndex={0} contentContainerStyle={styles.body}>

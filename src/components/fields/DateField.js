@@ -16,7 +16,7 @@ import { usePicker } from './usePicker';
 
 /** Opens the phone's date picker. An optional date can be cleared back to null. */
 export function DateInput({ label, value, onChange, error, isOptional, isPaired }) {
-  const { colors } = useTheme();
+  const { paint } = useTheme();
   const { t, format } = useWording();
   const today = useToday();
   const picker = usePicker({
@@ -26,14 +26,11 @@ export function DateInput({ label, value, onChange, error, isOptional, isPaired 
     onPick: (moment) => isRealDate(dateOf(moment)) && onChange(dateOf(moment)),
   });
   const text = value ? format.date(value, isPaired ? 'dayInYear' : 'full') : t('common.any');
-  const paint = {
-    backgroundColor: colors.surface,
-    borderColor: error ? colors.error : colors.outline,
-  };
+  const colouring = [paint.ground('surface'), paint.border(error ? 'error' : 'outline')];
 
   return (
     <FieldFrame label={label} error={error} isPaired={isPaired}>
-      <View style={[styles.box, paint]}>
+      <View style={[styles.box, colouring]}>
         <Tap
           aria-label={`${label}, ${text}`}
           onPress={() => picker.open(toLocalDate(value ?? today))}

@@ -18,7 +18,7 @@ export function TextField({
   isLarge,
   ...inputProps
 }) {
-  const { colors, fonts } = useTheme();
+  const { fonts, paint } = useTheme();
   const { setFocus } = useFormContext();
   const { field, fieldState } = useController({ name });
   const { ref, value, onChange, onBlur } = field;
@@ -39,10 +39,7 @@ export function TextField({
           error={Boolean(error)}
           autoComplete="off"
           outlineStyle={styles.outline}
-          style={[
-            { backgroundColor: colors.surface },
-            isLarge && { fontSize: fonts.titleLarge.fontSize },
-          ]}
+          style={[paint.ground('surface'), isLarge && { fontSize: fonts.titleLarge.fontSize }]}
           contentStyle={[
             styles.content,
             button && styles.besideButton,

@@ -11,7 +11,7 @@ import { Hint, Text } from '../Text';
 
 const SearchChip = memo(function SearchChip({ search }) {
   const navigation = useNavigation();
-  const { colors } = useTheme();
+  const { paint } = useTheme();
   const wording = useWording();
   const { t, format } = wording;
   const { id, criteria, lastCount, unseen } = search;
@@ -28,7 +28,7 @@ const SearchChip = memo(function SearchChip({ search }) {
           variant="labelMedium"
           tone="onTertiary"
           centered
-          style={[styles.badge, { backgroundColor: colors.tertiary }]}
+          style={[styles.badge, paint.ground('tertiary')]}
         >
           {t('home.unseen', { count: unseen })}
         </Text>

@@ -15,7 +15,7 @@ import { Text } from '../Text';
 const DIAMETER = 84;
 
 const StartButton = memo(function StartButton() {
-  const { colors } = useTheme();
+  const { colors, paint } = useTheme();
   const { t } = useWording();
   const actions = useLogbookActions();
   const { attempt } = useAttempt();
@@ -23,7 +23,7 @@ const StartButton = memo(function StartButton() {
   return (
     <Tap
       onPress={() => attempt(actions.startShift)}
-      style={[styles.round, { backgroundColor: colors.secondary, boxShadow: colors.cardShadow }]}
+      style={[styles.round, paint.ground('secondary'), paint.shadow]}
     >
       <LinearGradient
         colors={colors.startButton}

@@ -16,11 +16,11 @@ import { Tile, Tiles } from '../Tile';
 import { Forecast, NextTier } from './Prospects';
 
 function Banner({ period, today }) {
-  const { colors } = useTheme();
+  const { paint } = useTheme();
   const { t, format } = useWording();
   const daysLeft = daysBetween(today, period.end);
   return (
-    <View style={[layout.spread, styles.banner, { backgroundColor: colors.primaryContainer }]}>
+    <View style={[layout.spread, styles.banner, paint.ground('primaryContainer')]}>
       <Text variant="titleMedium" tone="onPrimaryContainer" style={layout.shrink}>
         {format.period(period)}
       </Text>

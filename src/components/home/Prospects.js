@@ -12,10 +12,10 @@ const MOODS = {
 };
 
 function Prospect({ mood, icon, headline, detail }) {
-  const { colors } = useTheme();
+  const { paint } = useTheme();
   const { ground, tone } = MOODS[mood];
   return (
-    <View accessible style={[layout.row, styles.prospect, { backgroundColor: colors[ground] }]}>
+    <View accessible style={[layout.row, styles.prospect, paint.ground(ground)]}>
       <Icon name={icon} tone={tone} />
       <View style={layout.fill}>
         <Text variant="titleSmall" tone={tone}>

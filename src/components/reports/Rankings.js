@@ -13,11 +13,11 @@ const SHOWN_AT_FIRST = 5;
 const PODIUM = 3;
 
 function Rank({ rank }) {
-  const { colors } = useTheme();
+  const { paint } = useTheme();
   const [ground, tone] =
     rank <= PODIUM ? ['tertiary', 'onTertiary'] : ['primaryContainer', 'onPrimaryContainer'];
   return (
-    <View style={[styles.rank, { backgroundColor: colors[ground] }]}>
+    <View style={[styles.rank, paint.ground(ground)]}>
       <Text variant="labelLarge" tone={tone}>
         {rank}
       </Text>

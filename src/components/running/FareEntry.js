@@ -49,7 +49,7 @@ const TripChips = memo(function TripChips({ places, fareSource, pickupPlace, onT
 });
 
 export function FareEntry({ shiftId, now, places }) {
-  const { colors } = useTheme();
+  const { paint } = useTheme();
   const { t, format } = useWording();
   const insets = useSafeAreaInsets();
   const { height, fontScale } = useWindowDimensions();
@@ -69,9 +69,7 @@ export function FareEntry({ shiftId, now, places }) {
   return (
     <View style={styles.entry}>
       {isRoomy && chips}
-      <View
-        style={[styles.meter, { backgroundColor: colors.surface, borderColor: colors.outline }]}
-      >
+      <View style={[styles.meter, paint.ground('surface'), paint.border('outline')]}>
         <IconButton
           icon="rewind-5"
           tone="primary"

@@ -15,7 +15,7 @@ const DIGIT_ROWS = [
 ];
 
 export const Keypad = memo(function Keypad({ keyHeight, onKey, onAdd }) {
-  const { colors } = useTheme();
+  const { colors, paint } = useTheme();
   const { t, currency, decimalMark } = useWording();
   const rows = [...DIGIT_ROWS, ['0', CURRENCIES[currency].digits ? '.' : '00']];
   const plain = {
@@ -54,11 +54,7 @@ export const Keypad = memo(function Keypad({ keyHeight, onKey, onAdd }) {
         </Tap>
         <Tap
           onPress={onAdd}
-          style={[
-            styles.key,
-            styles.grows,
-            { backgroundColor: colors.secondary, borderColor: colors.secondary },
-          ]}
+          style={[styles.key, styles.grows, paint.ground('secondary'), paint.border('secondary')]}
         >
           <Icon name="plus" tone="onSecondary" />
           <Text

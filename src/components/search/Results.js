@@ -1,4 +1,4 @@
-import { memo, useCallback } from 'react';
+import { memo, useCallback, useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { GAP } from '../../constants/theme';
 import { useOpenEditor } from '../../hooks/useOpenEditor';
@@ -21,7 +21,15 @@ const Result = memo(function Result({ result, open }) {
 // By position, so that a keystroke updates the rows in view instead of rebuilding them.
 const keyOf = (_result, index) => String(index);
 
-export function Results({ results, header, empty }) {
+export function Results({ results, criteria, header, empty }) {
+  const list = useRef(null);
+  // Until the driver scrolls, a keystroke draws no rows beyond those in view.
+  const [scrolledThrough, setScrolledThrough] = useState(null);
+  useEffect(() => {
+    if (scrolledThrough && scrolledThrough !== criteria)
+      list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [scrolledThrough, criteria]);
+
   const open = useOpenEditor();
   const drawResult = useCallback(({ item }) => <Result result={item} open={open} />, [open]);
 
@@ -32,9 +40,12 @@ export function Results({ results, header, empty }) {
       renderItem={drawResult}
       ListHeaderComponent={<View style={layout.stack}>{header}</View>}
       ListEmptyComponent={empty}
+      ref={list}
       initialNumToRender={7}
-      maxToRenderPerBatch={4}
-      windowSize={3}
+      windowSize={scrolledThrough === criteria ? 9 : 1}
+      onScroll={({ nativeEvent }) =>
+        nativeEvent.contentOffset.y > 0 && setScrolledThrough(criteria)
+      }
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[layout.column, styles.list]}
     />

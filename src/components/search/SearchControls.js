@@ -11,7 +11,7 @@ import { layout } from '../layout';
 
 /** The search bar, and a removable chip for each filter in force. */
 export function SearchControls({ criteria, onChange, onOpenFilters }) {
-  const { colors, fonts } = useTheme();
+  const { colors, fonts, paint } = useTheme();
   const wording = useWording();
   const { t } = wording;
   const clear = (fields) =>
@@ -20,12 +20,7 @@ export function SearchControls({ criteria, onChange, onOpenFilters }) {
 
   return (
     <View style={[layout.column, styles.controls]}>
-      <View
-        style={[
-          styles.bar,
-          { backgroundColor: colors.surfaceVariant, borderColor: colors.outline },
-        ]}
-      >
+      <View style={[styles.bar, paint.ground('surfaceVariant'), paint.border('outline')]}>
         <Icon name="magnify" />
         <TextInput
           role="searchbox"

@@ -1,5 +1,6 @@
 import { isWithin, monthOf, weekdayOf } from '../dates';
-import { cacheByIdentity, compareText, groupInto, NONE } from '../lists';
+import { cacheByIdentity } from '../caches';
+import { compareText, groupInto, NONE } from '../lists';
 import { orderTrips } from '../tripOrder';
 
 export const ALL_TIME = { start: '1900-01-01', end: '2999-12-31' };

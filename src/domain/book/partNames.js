@@ -1,11 +1,9 @@
 import * as v from 'valibot';
-import { isRealDate } from '../dates';
+import { isRealDate, isWithin, monthOf } from '../dates';
 import { COLLECTION_SHAPES } from '../shapes';
 import { MONTHLY_COLLECTIONS } from './book';
 
 // The book is stored, and can be damaged, a part at a time: "settings", or "trips.2027-03".
-import { isWithin, monthOf } from '../dates';
-
 export const partName = (collection, month) => `${collection}.${month}`;
 
 export function describePart(part) {

@@ -1,3 +1,5 @@
+import { cacheByText } from '../caches';
+
 const KATAKANA_TO_HIRAGANA = -0x60;
 // Letters that Unicode does not take apart, and the sigma that lower case writes in two ways.
 const PLAIN_LETTERS = { ß: 'ss', ø: 'o', ł: 'l', đ: 'd', ħ: 'h', ı: 'i', ς: 'σ' };
@@ -12,14 +14,5 @@ export const fold = (text) =>
     .replace(/[ßøłđħıς]/g, (letter) => PLAIN_LETTERS[letter])
     .replace(/[ァ-ヶ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) + KATAKANA_TO_HIRAGANA));
 
-const folded = new Map();
-
 /** For text from the records, where the same few places recur thousands of times. */
-export function foldStored(text) {
-  let result = folded.get(text);
-  if (result === undefined) {
-    result = fold(text);
-    folded.set(text, result);
-  }
-  return result;
-}
+export const foldStored = cacheByText(fold);

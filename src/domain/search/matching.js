@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { logsOfMonth, monthsOf } from '../book/lookups';
-import { cacheByIdentity } from '../lists';
+import { cacheByIdentity } from '../caches';
 import { criteriaShape } from '../shapes';
 import { fold, foldStored } from './fold';
 
@@ -11,84 +11,96 @@ export const hasCriteria = ({ text, weekdays, ...others }) =>
   weekdays.length > 0 ||
   Object.values(others).some((value) => value !== null);
 
+// A word never holds a line break, so it cannot match across two texts.
+const searchText = (texts) => texts.map(foldStored).join('\n');
+
+const shiftEntry = ({ shift, weekday }) => ({
+  shift,
+  trip: undefined,
+  isNextDay: false,
+  weekday,
+  amount: shift.revenue,
+  time: shift.startTime,
+  text: searchText([shift.notes, ...shift.details.flatMap(({ key, value }) => [key, value])]),
+});
+
+const tripEntry = ({ shift, trip, isNextDay }, weekday) => ({
+  shift,
+  trip,
+  isNextDay,
+  weekday,
+  amount: trip.fare,
+  time: trip.pickupTime,
+  text: searchText([trip.pickupPlace, trip.dropoffPlace, trip.note]),
+});
+
+// A running shift has no revenue yet, so only its trips can be found.
+const entriesOf = cacheByIdentity((logs) =>
+  [...logs]
+    .reverse()
+    .flatMap((log) => [
+      ...(log.shift.running ? [] : [shiftEntry(log)]),
+      ...log.rides.map((ride) => tripEntry(ride, log.weekday)),
+    ]),
+);
+
+/** What a search can find in a month: each shift, newest first, followed by its trips. */
+export const entriesOfMonth = (book, month) => entriesOf(logsOfMonth(book, month));
+
 const between = (value, low, high) =>
   (low === null || value >= low) && (high === null || value <= high);
 
+function isInHours(time, from, to) {
+  if (time === null) return false;
+  const wrapsMidnight = from && to && from > to;
+  return wrapsMidnight ? time >= from || time <= to : between(time, from, to);
+}
+
+/** One test for each filter in force. */
 const testsFor = cacheByIdentity((criteria) => {
   const { amountMin, amountMax, timeFrom, timeTo, dateFrom, dateTo, weekdays, fareSource } =
     criteria;
   const words = fold(criteria.text ?? '').match(/\S+/g) ?? [];
   const place = fold(criteria.pickupPlace ?? '').trim();
-  const contains = (text, word) => text !== '' && foldStored(text).includes(word);
 
-  const isInHours = (time) => {
-    if (time === null) return !timeFrom && !timeTo;
-    const wrapsMidnight = timeFrom && timeTo && timeFrom > timeTo;
-    return wrapsMidnight ? time >= timeFrom || time <= timeTo : between(time, timeFrom, timeTo);
-  };
-
-  return {
-    day: ({ shift, weekday }) =>
-      between(shift.date, dateFrom, dateTo) && (!weekdays.length || weekdays.includes(weekday)),
-    shift: ({ running, revenue, startTime, notes, details }) =>
-      !running &&
-      !place &&
-      !fareSource &&
-      between(revenue, amountMin, amountMax) &&
-      isInHours(startTime) &&
-      words.every(
-        (word) =>
-          contains(notes, word) ||
-          details.some(({ key, value }) => contains(key, word) || contains(value, word)),
-      ),
-    trip: (trip) =>
-      (!fareSource || trip.fareSource === fareSource) &&
-      between(trip.fare, amountMin, amountMax) &&
-      isInHours(trip.pickupTime) &&
-      (!place || contains(trip.pickupPlace, place)) &&
-      words.every(
-        (word) =>
-          contains(trip.pickupPlace, word) ||
-          contains(trip.dropoffPlace, word) ||
-          contains(trip.note, word),
-      ),
-  };
+  return [
+    (dateFrom || dateTo) && (({ shift }) => between(shift.date, dateFrom, dateTo)),
+    weekdays.length > 0 && (({ weekday }) => weekdays.includes(weekday)),
+    (amountMin ?? amountMax) !== null && (({ amount }) => between(amount, amountMin, amountMax)),
+    (timeFrom || timeTo) && (({ time }) => isInHours(time, timeFrom, timeTo)),
+    fareSource && (({ trip }) => trip?.fareSource === fareSource),
+    place && (({ trip }) => trip && foldStored(trip.pickupPlace).includes(place)),
+    ...words.map((word) => (entry) => entry.text.includes(word)),
+  ].filter(Boolean);
 });
 
-/** Adds a month's matches, newest shift first: the log for a shift, the ride for a trip. */
-function collectMatches(logs, criteria, found) {
-  const passes = testsFor(criteria);
-  for (let index = logs.length - 1; index >= 0; index -= 1) {
-    const log = logs[index];
-    if (!passes.day(log)) continue;
-    if (passes.shift(log.shift)) {
-      found.all.push(log);
-      found.shifts.push(log);
-    }
-    for (const ride of log.rides) {
-      if (!passes.trip(ride.trip)) continue;
-      found.all.push(ride);
-      found.trips.push(ride);
-    }
-  }
-  return found;
+const matching = (entries, criteria) =>
+  testsFor(criteria).reduce((left, test) => left.filter(test), entries);
+
+/** The trips are sifted out only when asked for, because they can run to six figures. */
+export function searchBook(book, criteria) {
+  const byMonth = monthsOf(book.shifts).map((month) =>
+    matching(entriesOfMonth(book, month), criteria),
+  );
+  const all = [].concat(...byMonth.reverse());
+  return {
+    all,
+    shifts: all.filter((entry) => !entry.trip),
+    get trips() {
+      return tripsAmong(all);
+    },
+  };
 }
 
-const nothingFound = () => ({ all: [], shifts: [], trips: [] });
-
-export const searchBook = (book, criteria) =>
-  monthsOf(book.shifts).reduceRight(
-    (found, month) => collectMatches(logsOfMonth(book, month), criteria, found),
-    nothingFound(),
-  );
+const tripsAmong = cacheByIdentity((entries) => entries.filter((entry) => entry.trip));
 
 const counterFor = cacheByIdentity((criteria) =>
-  cacheByIdentity((logs) => collectMatches(logs, criteria, nothingFound()).all.length),
+  cacheByIdentity((entries) => matching(entries, criteria).length),
 );
 
 /** Cached, so that after a save only the changed month is searched again. */
 export const countInMonth = (book, month, criteria) =>
-  counterFor(criteria)(logsOfMonth(book, month));
+  counterFor(criteria)(entriesOfMonth(book, month));
 
 export const countMatches = (book, criteria) =>
   monthsOf(book.shifts).reduce((sum, month) => sum + countInMonth(book, month, criteria), 0);

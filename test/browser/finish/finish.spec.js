@@ -47,9 +47,9 @@ for (const theme of ['light', 'dark']) {
 test.describe('German with the largest amounts fits 320 wide, also with text at 150%', () => {
   test.use({ viewport: { width: 320, height: 568 }, locale: 'de-DE' });
   tourTests({ language: 'de', currency: 'EUR', amount: 1_000_000_000 }, async (page, name) => {
-    for (const factor of [1.5, 1]) {
-      await page.evaluate(enlargeText, factor);
-      expect.soft(await page.evaluate(findMisfits), `${name} at ${factor}×`).toEqual([]);
-    }
+    expect.soft(await page.evaluate(findMisfits), name).toEqual([]);
+    const putBack = await page.evaluateHandle(enlargeText, 1.5);
+    expect.soft(await page.evaluate(findMisfits), `${name}, enlarged`).toEqual([]);
+    await putBack.evaluate((run) => run());
   });
 });

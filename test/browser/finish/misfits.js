@@ -71,15 +71,18 @@ export function findMisfits() {
 /**
  * Runs in the page. A browser has no text size setting that reaches the app, so this multiplies
  * every size that the theme sets, as a phone's does. Icons and chart axes keep theirs there too.
+ * Gives the function that puts the sizes back.
  */
 export function enlargeText(factor) {
-  const rules = Array.from({ length: 60 }, (_, size) =>
-    ['font-size', 'line-height'].map(
-      (property) =>
-        `[style*="${property}: ${size}px"]:not(svg *, [style*="material-community"]) { ${property}: ${size * factor}px !important }`,
-    ),
-  );
-  const sheet = new CSSStyleSheet();
-  sheet.replaceSync(rules.flat().join('\n'));
-  document.adoptedStyleSheets = [sheet];
+  const texts = document.querySelectorAll('[dir=auto], input, textarea');
+  const sizes = [...texts].map((text) => {
+    const { fontFamily, fontSize, lineHeight } = getComputedStyle(text);
+    return { text, fontFamily, fontSize, lineHeight, inline: text.style.cssText };
+  });
+  for (const { text, fontFamily, fontSize, lineHeight } of sizes) {
+    if (fontFamily.includes('material-community')) continue;
+    text.style.fontSize = `calc(${fontSize} * ${factor})`;
+    text.style.lineHeight = `calc(${lineHeight} * ${factor})`;
+  }
+  return () => sizes.forEach(({ text, inline }) => (text.style.cssText = inline));
 }
