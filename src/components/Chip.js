@@ -18,7 +18,7 @@ export function Chip({ label, icon, iconTone = 'primary', endIcon, isChosen, chi
 
   return (
     <Tap aria-checked={isChosen} style={styles.target} {...props}>
-      <View style={[styles.chip, colouring]}>
+      <View style={[styles.chip, children && styles.wraps, colouring]}>
         {leading && <Icon name={leading} size="small" tone={isChosen ? tone : iconTone} />}
         <Text variant="labelLarge" tone={tone} style={layout.shrink}>
           {label}
@@ -80,6 +80,7 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET - GAP.sm,
     minWidth: TOUCH_TARGET,
     paddingHorizontal: GAP.sm + GAP.xs,
+    paddingVertical: GAP.xs,
     borderRadius: RADIUS.control,
     borderWidth: 1,
   },

@@ -31,7 +31,7 @@ export function findMisfits() {
   while (walker.nextNode()) {
     const node = walker.currentNode;
     const element = node.parentElement;
-    if (!element.checkVisibility({ visibilityProperty: true })) continue;
+    if (!element.checkVisibility() || element.closest('[inert]')) continue;
 
     const rectsOfEach = (pattern) =>
       [...node.data.matchAll(pattern)].map(({ index, 0: word }) =>
