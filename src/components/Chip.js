@@ -75,6 +75,7 @@ const styles = StyleSheet.create({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
+    alignContent: 'center',
     justifyContent: 'center',
     gap: GAP.xs,
     minHeight: TOUCH_TARGET - GAP.sm,

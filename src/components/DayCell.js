@@ -9,8 +9,6 @@ import { Icon } from './Icon';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
-const EDGE_WIDTH = 3;
-
 /** A day's number over its total or its plan. `edge` is 'start' or 'end' on a period's border. */
 export const DayCell = memo(function DayCell({
   date,
@@ -40,13 +38,8 @@ export const DayCell = memo(function DayCell({
 
   // The figures are abbreviations for the eye; the cover over them carries the day's full name.
   return (
-    <View
-      style={[
-        styles.cell,
-        edge && [styles[edge], paint.border('primary')],
-        isTinted && paint.ground('primaryContainer'),
-      ]}
-    >
+    <View style={[styles.cell, isTinted && paint.ground('primaryContainer')]}>
+      {edge && <View style={[styles.bracket, styles[edge], paint.border('primary')]} />}
       <Text
         aria-hidden
         variant={isToday ? 'labelLarge' : 'bodyMedium'}
@@ -86,15 +79,18 @@ const styles = StyleSheet.create({
     gap: 2,
     paddingVertical: GAP.xs + 2,
   },
+  bracket: { position: 'absolute', top: 0, bottom: 0, width: '60%', borderWidth: 2 },
   start: {
-    borderLeftWidth: EDGE_WIDTH,
-    borderTopLeftRadius: RADIUS.card,
-    borderBottomLeftRadius: RADIUS.card,
+    left: 1,
+    borderRightWidth: 0,
+    borderTopLeftRadius: GAP.xs,
+    borderBottomLeftRadius: GAP.xs,
   },
   end: {
-    borderRightWidth: EDGE_WIDTH,
-    borderTopRightRadius: RADIUS.card,
-    borderBottomRightRadius: RADIUS.card,
+    right: 1,
+    borderLeftWidth: 0,
+    borderTopRightRadius: GAP.xs,
+    borderBottomRightRadius: GAP.xs,
   },
   cover: { position: 'absolute', inset: 0, borderRadius: RADIUS.control },
   today: { borderWidth: 2 },

@@ -5,18 +5,12 @@ import { detailInWords, routeOf } from '../i18n/phrases';
 import { joinFacts } from '../i18n/wording';
 import { Row } from './Row';
 
-export const ShiftRow = memo(function ShiftRow({
-  shift,
-  dateStyle = 'dayOfWeek',
-  leading,
-  onOpen,
-}) {
+export const ShiftRow = memo(function ShiftRow({ shift, dateStyle = 'dayOfWeek', onOpen }) {
   const { t, format } = useWording();
   return (
     <Row
       icon="steering"
       iconTone="primary"
-      leading={leading}
       title={format.date(shift.date, dateStyle)}
       amount={shift.running ? t('mark.running') : format.money(shift.revenue)}
       description={format.hours(shift)}
@@ -29,7 +23,7 @@ export const ShiftRow = memo(function ShiftRow({
 /** Away from its shift, `isDated` adds the shift's date. */
 export const TripRow = memo(function TripRow({ shift, trip, isNextDay, isDated, onOpen }) {
   const { t, format } = useWording();
-  const time = format.time(trip.pickupTime) + (isNextDay ? ' +1' : '');
+  const time = format.timeInShift(trip.pickupTime, isNextDay);
   const source = t(`fareSource.${trip.fareSource}`);
   const route = routeOf(trip);
   return (

@@ -47,9 +47,11 @@ export function periodFigures(book, period, today) {
 export const figuresOn = (book, date) =>
   periodFigures(book, periodOf(date, book.settings.periodStartDay), date);
 
-/** What the shift on `date` should take, while that day is planned or already being driven. */
+/** What the shift on `date` should take, while that day is planned or being driven. */
 export function dayTarget(figures, date, isDriving) {
-  const isOpen = isDriving || figures.openWorkdays.includes(date);
+  // With no plans for the days that are left, the whole goal would fall on this one.
+  const isRestKnown = figures.remainingShifts > 0 || date === figures.period.end;
+  const isOpen = (isDriving && isRestKnown) || figures.openWorkdays.includes(date);
   return figures.toGo && isOpen ? divideRounded(figures.toGo, figures.remainingShifts + 1) : null;
 }
 

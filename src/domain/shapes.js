@@ -89,6 +89,8 @@ export const criteriaShape = v.object({
   timeFrom: orNull(time),
   timeTo: orNull(time),
   pickupPlace: orNull(v.string()),
+  // A place opened from Reports. While `pickupPlace` is still this, only the whole name matches.
+  wholePlace: v.nullish(v.string()),
   fareSource: orNull(v.picklist(FARE_SOURCES)),
   dateFrom: orNull(date),
   dateTo: orNull(date),

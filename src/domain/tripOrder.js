@@ -1,5 +1,4 @@
 import { dateOf } from './dates';
-import { isForgotten } from './runningShift';
 import { afterLongestGap, DAY_MINUTES, minutesOf, minutesOnDuty, timeOf } from './times';
 
 const EARLY_MINUTES = 60;
@@ -32,8 +31,6 @@ export function orderTrips(shift, trips) {
 
 /** Now in a shift that is still going; otherwise where the driver has got to in copying it out. */
 export function likelyPickupTime(shift, lastTrip, now) {
-  const isGoing = shift.running
-    ? !isForgotten(shift, now)
-    : shift.date === dateOf(now) && !shift.endTime;
+  const isGoing = shift.date === dateOf(now) && !shift.endTime;
   return (isGoing ? null : (lastTrip?.pickupTime ?? shift.startTime)) ?? timeOf(now);
 }

@@ -1,7 +1,6 @@
 import { useCallback, useEffect } from 'react';
 import { useLogbook, useLogbookActions } from '../contexts/LogbookContext';
 import { useServices } from '../contexts/ServicesContext';
-import { useAttempt } from './useAttempt';
 import { useOnForeground } from './useClock';
 
 // Long enough for Home to be drawn first.
@@ -12,9 +11,9 @@ export function useBackgroundWork() {
   const { isLoaded } = useLogbook();
   const actions = useLogbookActions();
   const { files } = useServices();
-  const { attempt } = useAttempt();
 
-  const catchUp = useCallback(() => attempt(actions.runAutoSearches), [attempt, actions]);
+  // Only counts are at stake, and the next save or foreground stores them.
+  const catchUp = useCallback(() => actions.runAutoSearches().catch(() => {}), [actions]);
   useOnForeground(catchUp);
 
   // Also after a restore is undone, which leaves months to read again.

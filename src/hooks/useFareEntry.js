@@ -6,7 +6,7 @@ import { fromMajorText } from '../domain/money';
 import { afterKey, timeBefore } from '../domain/runningShift';
 import { useAttempt } from './useAttempt';
 
-const BLANK = { digits: '', minutesBack: 0, fareSource: null, pickupPlace: null };
+const BLANK = { digits: '', minutesBack: 0, fareSource: 'hail', pickupPlace: null };
 const STEP_MINUTES = 5;
 
 /** The fare being keyed in. Its handlers never change, so a key press does not redraw the keypad. */
@@ -27,14 +27,15 @@ export function useFareEntry(shiftId) {
     [update],
   );
   const toggle = useCallback(
-    (field, value) => update((current) => ({ [field]: current[field] === value ? null : value })),
+    (field, value) =>
+      update((current) => ({ [field]: current[field] === value ? BLANK[field] : value })),
     [update],
   );
 
   // The keypad clears at once, so that a double tap adds one fare and the next can be typed.
   const add = useCallback(async () => {
     const entered = latest.current;
-    if (!entered.digits) return;
+    if (!entered.digits) return false;
     update(() => BLANK);
 
     const isStored = await attempt(() =>
@@ -43,11 +44,12 @@ export function useFareEntry(shiftId) {
         shiftId,
         pickupTime: timeBefore(new Date(), entered.minutesBack),
         pickupPlace: entered.pickupPlace,
-        fareSource: entered.fareSource ?? 'hail',
+        fareSource: entered.fareSource,
         fare: fromMajorText(entered.digits, scale),
       }),
     );
     if (!isStored) update(() => entered);
+    return isStored;
   }, [actions, attempt, scale, shiftId, update]);
 
   return {
@@ -56,6 +58,7 @@ export function useFareEntry(shiftId) {
     pressKey,
     toggle,
     add,
+    clear: () => update(() => BLANK),
     stepBack: () => update(({ minutesBack }) => ({ minutesBack: minutesBack + STEP_MINUTES })),
     backToNow: () => update(() => ({ minutesBack: 0 })),
   };

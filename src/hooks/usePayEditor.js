@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useLogbook } from '../contexts/LogbookContext';
 import { useWording } from '../contexts/WordingContext';
 import { PAY_TEMPLATES, payAsTyped, payForm, templateOf } from '../domain/entry/payForm';
@@ -31,18 +31,17 @@ export function usePayEditor() {
     SECTIONS.filter((name) => form.getValues(name).length > 0),
   );
 
+  const leftBehind = useRef({});
+
   function chooseTemplate(name) {
-    if (name === template) return;
     const typed = form.getValues();
+    leftBehind.current[template] = { values: structuredClone(typed), leads: sections };
+    const { values, leads } = leftBehind.current[name] ?? PAY_TEMPLATES[name];
     // A rate that the last template filled in says nothing about this one.
     const wasFilledIn = typed.commissionRate === PAY_TEMPLATES[template].values.commissionRate;
-    form.reset({
-      ...typed,
-      ...(wasFilledIn && { commissionRate: '' }),
-      ...PAY_TEMPLATES[name].values,
-    });
+    form.reset({ ...typed, ...(wasFilledIn && { commissionRate: '' }), ...values });
     setTemplate(name);
-    setSections(PAY_TEMPLATES[name].leads);
+    setSections(leads);
   }
 
   const remove = async () =>

@@ -50,13 +50,19 @@ export function useRunningShift(shift) {
     [lastDropoff, bestPlaces, history],
   );
 
+  // Only the newest can be undone, so that a double tap cannot take two fares.
+  const [leftByUndo, setLeftByUndo] = useState(null);
+  async function undoNewest() {
+    setLeftByUndo(trips.length - 1);
+    await attemptUndoable(() => actions.removeTrip(trips.at(-1)), t('trip.deleted'));
+  }
+
   return {
     now,
     trips,
     bestPlaces,
     likelyPlaces,
-    undoNewest: () =>
-      oneAtATime(() => attemptUndoable(() => actions.removeTrip(trips.at(-1)), t('trip.deleted'))),
+    undoNewest: trips.length === leftByUndo ? undefined : () => oneAtATime(undoNewest),
     discard: () => removeShift(shift, trips.length),
   };
 }

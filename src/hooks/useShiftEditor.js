@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useLogbook, useLogbookActions } from '../contexts/LogbookContext';
 import { useWording } from '../contexts/WordingContext';
 import { takesDayOff } from '../domain/book/edits';
@@ -9,6 +9,15 @@ import { useAttempt } from './useAttempt';
 import { useEditor } from './useEditor';
 import { useShiftRemoval } from './useShiftRemoval';
 import { useShiftTrips } from './useShiftTrips';
+
+/** Keeps a field in step with what is proposed for it, until the driver types something else. */
+function useProposal({ getValues, setValue }, name, proposed) {
+  const last = useRef(proposed);
+  useEffect(() => {
+    if (proposed !== last.current && getValues(name) === last.current) setValue(name, proposed);
+    last.current = proposed;
+  }, [getValues, setValue, name, proposed]);
+}
 
 export function useShiftEditor({ id, date }) {
   const { book } = useLogbook();
@@ -23,12 +32,15 @@ export function useShiftEditor({ id, date }) {
   const { tracked } = book.settings;
   const needsEndTime = Boolean(stored?.running) && isForgotten(stored, openedAt);
   const shown = stored?.running ? proposedEnding(stored, trips, openedAt) : (stored ?? { date });
+  const offered = shiftAsTyped(shown, write);
 
   const { form, submit, finishWith } = useEditor(
     (rules) => shiftForm(rules, { tracked, needsEndTime }),
-    () => shiftAsTyped(shown, write),
+    offered,
     drafted,
   );
+  useProposal(form, 'revenue', offered.revenue);
+  useProposal(form, 'dispatchCount', offered.dispatchCount);
 
   const agreesToWork = (shift) =>
     confirm({

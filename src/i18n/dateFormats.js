@@ -20,10 +20,11 @@ export function dateFormats({ t, conventions: { dateLocale, patterns }, is24Hour
     span,
     range,
     duration,
+    timeInShift: (text, isNextDay) => time(text) + (isNextDay ? ' +1' : ''),
     instant: (iso) => `${styled(new Date(iso), 'dayInYear')} ${time(timeOf(new Date(iso)))}`,
     period: (period) =>
       [patterns.periodName && date(period.end, 'periodName'), range(period)].join(' ').trim(),
-    month: (month, style = 'month') => date(dayInMonth(month, 1), style),
+    month: (month) => date(dayInMonth(month, 1), 'month'),
     dayOfMonth: (day) => date(dayInMonth(LONG_MONTH, day), 'dayOfMonth'),
     weekday: (weekday, width = 'abbreviated') => dateLocale.localize.day(weekday, { width }),
     hour: (hour) => styled(onPlainDay(timeAt(hour * 60)), is24Hour ? 'hour24' : 'hour12'),

@@ -132,7 +132,9 @@ const strings = {
   running: {
     start: 'Schicht starten',
     end: 'Schicht beenden',
-    addFare: 'Fahrt buchen',
+    addFare: 'Fahrt dazu',
+    added: '{{amount}} erfasst',
+    addFirst: 'Erst {{amount}} erfassen?',
     erase: 'Letzte Ziffer löschen',
     decimalPoint: 'Komma',
     stepBack: '5 Minuten früher',

@@ -126,6 +126,8 @@ const strings = {
     start: 'Start shift',
     end: 'End shift',
     addFare: 'Add fare',
+    added: '{{amount}} added',
+    addFirst: 'Add {{amount}} first?',
     erase: 'Erase last digit',
     decimalPoint: 'Decimal point',
     stepBack: '5 minutes earlier',

@@ -131,6 +131,8 @@ const strings = {
     start: 'Abrir turno',
     end: 'Cerrar turno',
     addFare: 'Añadir cobro',
+    added: 'Añadido: {{amount}}',
+    addFirst: '¿Añadir antes {{amount}}?',
     erase: 'Borrar el último dígito',
     decimalPoint: 'Separador decimal',
     stepBack: '5 minutos antes',

@@ -120,6 +120,8 @@ const strings = {
     start: '出庫する',
     end: '帰庫する',
     addFare: '運賃追加',
+    added: '{{amount}}を追加済み',
+    addFirst: '入力中の{{amount}}を追加しますか？',
     erase: '1桁消す',
     decimalPoint: '小数点',
     stepBack: '5分戻す',

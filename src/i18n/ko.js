@@ -121,6 +121,8 @@ const strings = {
     start: '근무 시작',
     end: '근무 종료',
     addFare: '요금 추가',
+    added: '{{amount}} 추가됨',
+    addFirst: '입력 중인 요금 {{amount}}부터 추가할까요?',
     erase: '한 자리 지우기',
     decimalPoint: '소수점',
     stepBack: '5분 전으로',

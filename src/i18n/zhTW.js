@@ -121,6 +121,8 @@ const strings = {
     start: '出車',
     end: '收車',
     addFare: '記一趟',
+    added: '已新增 {{amount}}',
+    addFirst: '要先新增 {{amount}} 嗎？',
     erase: '刪除最後一位數',
     decimalPoint: '小數點',
     stepBack: '提早5分鐘',

@@ -6,6 +6,7 @@ import { AutoSearches } from '../components/home/AutoSearches';
 import { BackupNudge } from '../components/home/BackupNudge';
 import { HomeActions } from '../components/home/HomeActions';
 import { PeriodCard } from '../components/home/PeriodCard';
+import { Forecast } from '../components/home/Prospects';
 import { RecentShifts } from '../components/home/RecentShifts';
 import { WeekCard } from '../components/home/WeekCard';
 import { RunningShift } from '../components/running/RunningShift';
@@ -17,6 +18,7 @@ import { timeOf } from '../domain/times';
 import { useToday } from '../hooks/useClock';
 import { useHomeFigures } from '../hooks/useHomeFigures';
 import { useOpenEditor } from '../hooks/useOpenEditor';
+import { useShiftEnding } from '../hooks/useShiftEnding';
 
 export function HomeScreen() {
   const { book } = useLogbook();
@@ -24,13 +26,16 @@ export function HomeScreen() {
   const open = useOpenEditor();
   const today = useToday();
   const { figures, forecast, target, running, week, recent, needsBackup } = useHomeFigures(today);
+  const { keypadRef, end } = useShiftEnding(running);
+  // After midnight on the cutoff, a running shift's forecast is still for the period before.
+  const forecastsLastPeriod = forecast && forecast.end !== figures.period.end;
 
   const newShift = () => open.shift({ date: likelyShiftDate(book, today, timeOf(new Date())) });
 
   const runningActions = (
     <ButtonRow>
       <Button kind="outlined" grows label={t('shift.new')} onPress={newShift} />
-      <Button kind="filled" grows label={t('running.end')} onPress={() => open.shift(running)} />
+      <Button kind="filled" grows label={t('running.end')} onPress={end} />
     </ButtonRow>
   );
 
@@ -43,14 +48,21 @@ export function HomeScreen() {
       title={running ? undefined : t('app.name')}
       footer={running ? runningActions : <HomeActions onNewShift={newShift} />}
     >
-      {running && <RunningShift shift={running} target={target} />}
+      {running && (
+        <RunningShift shift={running} target={target} keypadRef={keypadRef} onEnd={end} />
+      )}
+      {forecastsLastPeriod && <Forecast {...forecast} />}
       <DamageNotice />
       {!running && recent.length === 0 && (
         <Card>
           <EmptyState icon="taxi" message={t('home.empty')} />
         </Card>
       )}
-      <PeriodCard figures={figures} forecast={forecast} today={today} />
+      <PeriodCard
+        figures={figures}
+        forecast={forecastsLastPeriod ? null : forecast}
+        today={today}
+      />
       <WeekCard days={week} today={today} target={running ? null : target} />
       {needsBackup && <BackupNudge />}
       <AutoSearches savedSearches={book.savedSearches} />

@@ -1,7 +1,7 @@
 import { FormProvider } from 'react-hook-form';
 import { Card } from '../components/Card';
 import { TextField } from '../components/fields/TextField';
-import { Notice } from '../components/Notice';
+import { ForgottenNotice } from '../components/running/ForgottenNotice';
 import { SafetyReminder } from '../components/Safety';
 import { DetailsCard } from '../components/shift/DetailsCard';
 import { ExpensesCard } from '../components/shift/ExpensesCard';
@@ -15,7 +15,7 @@ import { useShiftEditor } from '../hooks/useShiftEditor';
 
 export function ShiftEditorScreen({ route: { params } }) {
   const { settings } = useLogbook().book;
-  const { t, format } = useWording();
+  const { t } = useWording();
   const { form, stored, trips, needsEndTime, save, remove } = useShiftEditor(params);
   const storedTitle = stored?.running ? 'running.end' : 'shift.edit';
 
@@ -26,13 +26,7 @@ export function ShiftEditorScreen({ route: { params } }) {
       onSave={save}
       onDelete={stored && remove}
     >
-      {needsEndTime && (
-        <Notice
-          kind="warning"
-          icon="clock-alert-outline"
-          message={t('running.forgotten', { date: format.date(stored.date, 'dayOfWeek') })}
-        />
-      )}
+      {needsEndTime && <ForgottenNotice shift={stored} />}
       <FormProvider {...form}>
         <WhenCard />
         <TakingsCard isNew={!stored} trips={trips} settings={settings} onSubmit={save} />

@@ -3,6 +3,7 @@ import {
   withExpense,
   withLoggedShift,
   withoutExpense,
+  withoutIdleShift,
   withoutShift,
   withoutTrip,
   withSettings,
@@ -13,7 +14,7 @@ import { findById, runningShiftOf, storedTrip, tripsOf } from '../domain/book/lo
 import { reinstate } from '../domain/book/reinstate';
 import { withCurrency } from '../domain/book/scale';
 import { dateOf } from '../domain/dates';
-import { NONE } from '../domain/lists';
+import { NONE, toggled } from '../domain/lists';
 import { markOn, withDayPainted, withMarks } from '../domain/plans';
 import { rotaMarks } from '../domain/rota';
 import {
@@ -57,15 +58,12 @@ export function createLogbook({ storage, preferences, notify }) {
     notify,
   });
 
-  async function change(edit) {
-    await store.change(edit);
-  }
+  const { change, changeWhole } = store;
 
-  async function changeWhole(edit, onProgress) {
-    await store.changeWhole(edit, onProgress);
+  function putBack(held) {
+    const wasRunning = held.some(({ value }) => value.some((record) => record.running));
+    return changeWhole((book) => reinstate(wasRunning ? withoutIdleShift(book) : book, held));
   }
-
-  const putBack = (held) => changeWhole((book) => reinstate(book, held));
 
   /**
    * `heldFrom(book)` lists what `edit` removes. It looks in the book, because the caller's copy of
@@ -161,6 +159,8 @@ export function createLogbook({ storage, preferences, notify }) {
     },
 
     changeSettings: (changes) => change((book) => withSettings(book, changes)),
+    toggleTracked: (name) =>
+      change((book) => withSettings(book, { tracked: toggled(book.settings.tracked, name) })),
     changeTerms: (changes, reach, period) =>
       change((book) => withSettings(book, changedTerms(book.settings, changes, reach, period))),
     switchCurrency: (currency, onProgress) =>

@@ -117,9 +117,9 @@ test('CSV files suit a spreadsheet, and an empty range is blocked', async ({ dri
   ]);
   const trips = await driver.sharedFile(() => driver.tap('Trips CSV'));
   expect(linesOf(trips).slice(1)).toEqual([
-    '2027-03-16,23:05,Ginza,,Hail,2,1000,',
-    '2027-03-16,01:10,羽田空港,,Stand,,6000,',
-    '2027-03-19,23:40,Ginza,"Ueno, east exit",Hail,,3000,',
+    '2027-03-16,2027-03-16,23:05,Ginza,,Hail,2,1000,',
+    '2027-03-16,2027-03-17,01:10,羽田空港,,Stand,,6000,',
+    '2027-03-19,2027-03-19,23:40,Ginza,"Ueno, east exit",Hail,,3000,',
   ]);
 
   await driver.choose('Last period');

@@ -80,7 +80,8 @@ test('the keypad takes cents, and no fare is lost or doubled', async ({ driver }
 
   await driver.tap('Undo last fare');
   await driver.see(/^1 trip/);
-  await driver.tap('Undo last fare');
+  await driver.open('Hail $12.50');
+  await driver.tap('Delete', 'Delete');
   await driver.see(/^0 trips/);
   await driver.tap('Undo', 'Undo');
   await driver.open('Hail $12.50');

@@ -22,6 +22,11 @@ describe("today's target", () => {
     ['once today has a shift', { shifts: [done, aShift(TODAY, 1)] }],
   ])('is absent %s', (_, parts) => expect(target(parts)).toBeNull());
 
+  test('is absent on an unplanned running shift with nothing planned after it', () => {
+    const shifts = [done, aShift(TODAY, 0, { running: true })];
+    expect(target({ shifts, dayPlans: [] })).toBeNull();
+  });
+
   test('goes by the start date of a running shift, even past the cutoff', () => {
     const shifts = [done, aShift('2027-04-15', 0, { running: true })];
     expect(target({ shifts }, '2027-04-16')).toBe(113_000);

@@ -125,3 +125,9 @@ describe('a restore', () => {
     expect((await stored()).settings).toMatchObject({ language: 'ja', safetyAcknowledged: true });
   });
 });
+
+test('two switches flipped before the first is stored both take effect', async () => {
+  app = await launchWith(aBook());
+  await Promise.all(['expenses', 'tips'].map(app.logbook.toggleTracked));
+  expect((await stored()).settings.tracked).toEqual(['expenses', 'tips']);
+});

@@ -11,7 +11,7 @@ export const Legend = memo(function Legend() {
   const { t } = useWording();
   const entries = [
     ...DAY_MARKS.map((mark) => ({ ...MARK_LOOKS[mark], label: t(`mark.${mark}`) })),
-    { icon: 'code-parentheses', tone: 'primary', label: t('calendar.periodBorders') },
+    { icon: 'code-brackets', tone: 'primary', label: t('calendar.periodBorders') },
   ];
 
   return (

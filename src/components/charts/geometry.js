@@ -29,7 +29,6 @@ export function plotOf({ width, slots, largest, unit, tickLabel }) {
   return {
     ticks,
     left,
-    bottom,
     slotWidth,
     x,
     y,

@@ -1,8 +1,11 @@
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, TOUCH_TARGET } from '../../constants/theme';
 import { useDialogs } from '../../contexts/DialogContext';
+import { useLogbook } from '../../contexts/LogbookContext';
 import { useWording } from '../../contexts/WordingContext';
+import { runningShiftOf } from '../../domain/book/lookups';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Icon } from '../Icon';
 
@@ -15,6 +18,9 @@ const drawCloseIcon = () => <Icon name="close" tone="inverseOnSurface" />;
 export function Toast({ message, onUndo }) {
   const { t } = useWording();
   const dialogs = useDialogs();
+  const insets = useSafeAreaInsets();
+  // On a small phone the keypad fills the lower screen.
+  const isOnShift = runningShiftOf(useLogbook().book);
   const dismiss = () => dialogs.toast(null);
   useAnnouncement(message);
 
@@ -27,7 +33,7 @@ export function Toast({ message, onUndo }) {
       onIconPress={dismiss}
       iconAccessibilityLabel={t('common.dismiss')}
       action={onUndo && { label: t('common.undo'), onPress: onUndo, contentStyle: styles.undo }}
-      wrapperStyle={styles.wrapper}
+      wrapperStyle={[styles.wrapper, isOnShift && { top: insets.top, bottom: 'auto' }]}
     >
       {message}
     </Snackbar>

@@ -31,7 +31,8 @@ export function TierFields() {
             label={t('pay.tierRate', { tier: index + 1 })}
             button={
               <IconButton
-                icon="close"
+                icon="delete-outline"
+                tone="error"
                 label={t('pay.removeTier', { tier: index + 1 })}
                 onPress={() => remove(index)}
               />

@@ -4,8 +4,7 @@ import { useLogbook } from '../../contexts/LogbookContext';
 import { useWording } from '../../contexts/WordingContext';
 import { endedShiftsIn } from '../../domain/book/lookups';
 import { damagedPartsIn } from '../../domain/book/partNames';
-import { expensesIn, showsEarnings } from '../../domain/earnings';
-import { stepPeriod, yearOf } from '../../domain/periods';
+import { exportRanges, exportTables } from '../../domain/exportChoices';
 import { useExport } from '../../hooks/useExport';
 import { partsInWords } from '../../i18n/phrases';
 import { joinFacts } from '../../i18n/wording';
@@ -22,32 +21,16 @@ export function ExportSheet({ period, today, onClose }) {
   const { book, damaged, isLoaded } = useLogbook();
   const wording = useWording();
   const { t, format } = wording;
-  const { settings } = book;
   const [choice, setChoice] = useState('period');
   const [custom, setCustom] = useState(period);
   const [withTrips, setWithTrips] = useState(true);
 
-  const ranges = {
-    period,
-    lastPeriod: stepPeriod(period, -1),
-    year: yearOf(today, settings.yearStart),
-    custom,
-  };
+  const ranges = { ...exportRanges(book.settings, period, today), custom };
   const range = ranges[choice];
   const { busyWith, print, sharePdf, shareCsv } = useExport(range, withTrips);
   const shiftCount = endedShiftsIn(book, range).length;
   const isEmpty = isLoaded && shiftCount === 0;
-  const hasExpenses = expensesIn(book, range).length > 0;
   const missing = damagedPartsIn(damaged, range);
-  const tables = [
-    { table: 'shifts', isBlocked: isEmpty },
-    { table: 'trips', isBlocked: isEmpty },
-    settings.tracked.includes('expenses') && {
-      table: 'expenses',
-      isBlocked: isEmpty && !hasExpenses,
-    },
-    showsEarnings(settings) && { table: 'periods', isBlocked: isEmpty && !hasExpenses },
-  ].filter(Boolean);
 
   const dateInput = (edge, label) => (
     <DateInput
@@ -110,13 +93,13 @@ export function ExportSheet({ period, today, onClose }) {
       <Divider />
       <Hint>{t('export.csvHint')}</Hint>
       <ButtonRow>
-        {tables.map(({ table, isBlocked }) => (
+        {Object.entries(exportTables(book, range)).map(([table, hasRecords]) => (
           <Button
             key={table}
             kind="tonal"
             grows
             label={t('export.csv', { table: t(`export.table.${table}`) })}
-            disabled={isBlocked}
+            disabled={isLoaded && !hasRecords}
             isBusy={busyWith === table}
             onPress={() => shareCsv(table)}
           />

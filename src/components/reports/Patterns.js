@@ -93,7 +93,7 @@ export const Patterns = memo(function Patterns({ book, range }) {
         title={t('reports.topPlaces')}
         rows={topPlaces}
         lookOf={({ key }) => ({ icon: 'map-marker-outline', title: key })}
-        onOpen={(pickupPlace) => searchTrips({ pickupPlace })}
+        onOpen={(pickupPlace) => searchTrips({ pickupPlace, wholePlace: pickupPlace })}
       />
       <TripSplit
         title={t('reports.bySource')}

@@ -26,7 +26,7 @@ export const PeriodSummary = memo(function PeriodSummary({ book, period, today }
         />
         <Tile label={t('figure.shiftCount')} value={format.number(shiftCount)} tone="secondary" />
         <AmountTile figures={figures} name="average" />
-        <PayTile figures={figures} />
+        {shiftCount > 0 && <PayTile figures={figures} />}
       </Tiles>
       {shiftCount === 0 && (
         <Card>

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useImperativeHandle } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -48,13 +48,15 @@ const TripChips = memo(function TripChips({ places, fareSource, pickupPlace, onT
   );
 });
 
-export function FareEntry({ shiftId, now, places }) {
+export function FareEntry({ ref, shiftId, now, places, lastFare }) {
   const { paint } = useTheme();
   const { t, format } = useWording();
   const insets = useSafeAreaInsets();
   const { height, fontScale } = useWindowDimensions();
   const isRoomy = height - insets.top - insets.bottom >= ROOMY_HEIGHT * Math.sqrt(fontScale);
   const entry = useFareEntry(shiftId);
+  useImperativeHandle(ref, () => entry);
+  const showsLast = !entry.digits && lastFare !== undefined;
   const time = format.time(timeBefore(now, entry.minutesBack));
 
   const chips = (
@@ -82,13 +84,15 @@ export function FareEntry({ shiftId, now, places }) {
           </Text>
         </Tap>
         <Figure
-          variant="headlineMedium"
-          tone={entry.digits ? 'onSurface' : 'onSurfaceVariant'}
+          variant={showsLast ? 'titleMedium' : 'headlineMedium'}
+          tone={showsLast ? 'secondary' : 'onSurface'}
           role="status"
           isLive
           style={[layout.pushRight, layout.shrink]}
         >
-          {format.money(entry.fare)}
+          {showsLast
+            ? t('running.added', { amount: format.money(lastFare) })
+            : format.money(entry.fare)}
         </Figure>
       </View>
       <Keypad

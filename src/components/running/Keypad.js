@@ -75,6 +75,11 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: GAP.xs },
   digits: { flex: 7, gap: GAP.xs },
   commands: { flex: 3, gap: GAP.xs },
-  key: { alignItems: 'center', borderRadius: RADIUS.card, borderWidth: 1 },
+  key: {
+    alignItems: 'center',
+    paddingHorizontal: GAP.xs,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+  },
   grows: { flex: 1 },
 });

@@ -21,7 +21,9 @@ export function LastTrips({ shift, trips, onUndo }) {
   return (
     <Card
       title={t('running.lastTrips')}
-      aside={<Button icon="undo" label={t('running.undoLast')} onPress={onUndo} />}
+      aside={
+        <Button icon="undo" label={t('running.undoLast')} disabled={!onUndo} onPress={onUndo} />
+      }
     >
       {shown.map((ride) => (
         <TripRow key={ride.trip.id} {...ride} onOpen={open.trip} />

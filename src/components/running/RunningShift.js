@@ -3,19 +3,18 @@ import { GAP } from '../../constants/theme';
 import { useWording } from '../../contexts/WordingContext';
 import { sumOf } from '../../domain/lists';
 import { isForgotten, minutesRunning } from '../../domain/runningShift';
-import { useOpenEditor } from '../../hooks/useOpenEditor';
 import { useRunningShift } from '../../hooks/useRunningShift';
 import { joinFacts } from '../../i18n/wording';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Figure } from '../Figure';
 import { layout } from '../layout';
-import { Notice } from '../Notice';
 import { ProgressBar } from '../ProgressBar';
 import { SafetyReminder } from '../Safety';
 import { Hint, Text } from '../Text';
 import { AroundNow } from './AroundNow';
 import { FareEntry } from './FareEntry';
+import { ForgottenNotice } from './ForgottenNotice';
 import { LastTrips } from './LastTrips';
 
 function Takings({ shift, trips, target, now }) {
@@ -56,28 +55,29 @@ function Takings({ shift, trips, target, now }) {
 }
 
 /** What Home leads with between "Start shift" and "End shift". */
-export function RunningShift({ shift, target }) {
-  const { t, format, currency } = useWording();
-  const open = useOpenEditor();
+export function RunningShift({ shift, target, keypadRef, onEnd }) {
+  const { t, currency } = useWording();
   const { now, trips, bestPlaces, likelyPlaces, undoNewest, discard } = useRunningShift(shift);
-  const end = () => open.shift(shift);
 
   return (
     <>
       {isForgotten(shift, now) && (
-        <Notice
-          kind="warning"
-          icon="clock-alert-outline"
-          message={t('running.forgotten', { date: format.date(shift.date, 'dayOfWeek') })}
-        >
-          <Button kind="filled" grows label={t('running.enterEndTime')} onPress={end} />
-        </Notice>
+        <ForgottenNotice shift={shift}>
+          <Button kind="filled" grows label={t('running.enterEndTime')} onPress={onEnd} />
+        </ForgottenNotice>
       )}
       <Card aria-label={t('mark.running')} style={styles.card}>
         <SafetyReminder />
         <Takings shift={shift} trips={trips} target={target} now={now} />
         {/* Digits keyed in for one currency may not fit the next. */}
-        <FareEntry key={currency} shiftId={shift.id} now={now} places={likelyPlaces} />
+        <FareEntry
+          key={currency}
+          ref={keypadRef}
+          lastFare={undoNewest && trips.at(-1)?.fare}
+          shiftId={shift.id}
+          now={now}
+          places={likelyPlaces}
+        />
       </Card>
       {trips.length > 0 && <LastTrips shift={shift} trips={trips} onUndo={undoNewest} />}
       {bestPlaces.length > 0 && <AroundNow places={bestPlaces} />}

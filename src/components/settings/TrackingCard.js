@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { TRACKABLES } from '../../constants/choices';
-import { useLogbook } from '../../contexts/LogbookContext';
+import { useLogbook, useLogbookActions } from '../../contexts/LogbookContext';
 import { useWording } from '../../contexts/WordingContext';
 import { showsEarnings } from '../../domain/earnings';
-import { toggled } from '../../domain/lists';
 import { yearOf } from '../../domain/periods';
+import { useAttempt } from '../../hooks/useAttempt';
 import { useToday } from '../../hooks/useClock';
-import { useSettingsChange } from '../../hooks/useSettingsChange';
 import { Card } from '../Card';
 import { Row, SwitchRow } from '../Row';
 import { YearStartSheet } from './CalendarSheets';
@@ -41,7 +40,8 @@ export function YearStartSetting() {
 export function TrackingCard() {
   const { settings } = useLogbook().book;
   const { t } = useWording();
-  const changeSettings = useSettingsChange();
+  const actions = useLogbookActions();
+  const { attempt } = useAttempt();
 
   return (
     <Card title={t('settings.tracking')}>
@@ -52,7 +52,7 @@ export function TrackingCard() {
           title={t(`track.${name}`)}
           description={t(`track.${name}Hint`)}
           isOn={settings.tracked.includes(name)}
-          onToggle={() => changeSettings({ tracked: toggled(settings.tracked, name) })}
+          onToggle={() => attempt(() => actions.toggleTracked(name))}
         />
       ))}
       {settings.tracked.includes('distance') && <DistanceUnitSetting />}

@@ -37,7 +37,8 @@ export function DetailsCard() {
               onFocus={() => setActiveId(null)}
               button={
                 <IconButton
-                  icon="close"
+                  icon="delete-outline"
+                  tone="error"
                   label={t('shift.removeDetail')}
                   onPress={() => remove(index)}
                 />

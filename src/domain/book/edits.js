@@ -5,7 +5,7 @@ import { groupInto, NONE, upsert } from '../lists';
 import { markOn, withMarks } from '../plans';
 import { Refusal } from '../Refusal';
 import { COLLECTION_SHAPES, settingsShape } from '../shapes';
-import { findById, tripsOf } from './lookups';
+import { findById, runningShiftOf, tripsOf } from './lookups';
 
 function changeMonth(book, collection, month, change) {
   const { [month]: before = NONE, ...others } = book[collection];
@@ -86,3 +86,9 @@ export const withSettings = (book, changes) => ({
   ...book,
   settings: v.parse(settingsShape, { ...book.settings, ...changes }),
 });
+
+/** A running shift with no trips holds nothing, so it gives way to one that is being put back. */
+export function withoutIdleShift(book) {
+  const running = runningShiftOf(book);
+  return running && !tripsOf(book, running).length ? withoutShift(book, running.id) : book;
+}

@@ -6,7 +6,7 @@ import { fold, foldStored } from './fold';
 
 export const NO_CRITERIA = v.parse(criteriaShape, {});
 
-export const hasCriteria = ({ text, weekdays, ...others }) =>
+export const hasCriteria = ({ text, weekdays, wholePlace: _refinement, ...others }) =>
   Boolean(text?.trim()) ||
   weekdays.length > 0 ||
   Object.values(others).some((value) => value !== null);
@@ -61,7 +61,8 @@ const testsFor = cacheByIdentity((criteria) => {
   const { amountMin, amountMax, timeFrom, timeTo, dateFrom, dateTo, weekdays, fareSource } =
     criteria;
   const words = fold(criteria.text ?? '').match(/\S+/g) ?? [];
-  const place = fold(criteria.pickupPlace ?? '').trim();
+  const { pickupPlace, wholePlace } = criteria;
+  const place = fold(pickupPlace ?? '').trim();
 
   return [
     (dateFrom || dateTo) && (({ shift }) => between(shift.date, dateFrom, dateTo)),
@@ -70,6 +71,7 @@ const testsFor = cacheByIdentity((criteria) => {
     (timeFrom || timeTo) && (({ time }) => isInHours(time, timeFrom, timeTo)),
     fareSource && (({ trip }) => trip?.fareSource === fareSource),
     place && (({ trip }) => trip && foldStored(trip.pickupPlace).includes(place)),
+    place && wholePlace === pickupPlace && (({ trip }) => trip.pickupPlace === wholePlace),
     ...words.map((word) => (entry) => entry.text.includes(word)),
   ].filter(Boolean);
 });

@@ -8,7 +8,7 @@ const isLong = (remark) => remark.length > 300 || remark.split('\n').length > 5;
 
 const writersFor = ({ format }) => ({
   date: (date) => format.date(date, 'dayOfWeek'),
-  time: (time, row) => format.time(time) + (row.isNextDay ? ' +1' : ''),
+  time: (time, row) => format.timeInShift(time, row.isNextDay),
   money: format.money,
   number: format.number,
   text: String,

@@ -1,6 +1,7 @@
 // The columns of the exported tables, shared by the PDF and the CSV.
 // A column's `kind` says how each of them writes its values.
 import { endedLogsIn } from '../../domain/book/lookups';
+import { plusDays } from '../../domain/dates';
 import { earningsIn, efficiencyIn, expensesIn, showsEarnings } from '../../domain/earnings';
 import { cutTo, periodsTouching } from '../../domain/periods';
 import { detailInWords } from '../../i18n/phrases';
@@ -45,6 +46,9 @@ function tripTable(book, range, { t }) {
     rows: endedLogsIn(book, range).flatMap((log) => log.rides),
     columns: [
       column(t('export.shiftDate'), 'date', ({ shift }) => shift.date),
+      column(t('shift.date'), 'date', ({ shift, isNextDay }) =>
+        isNextDay ? plusDays(shift.date, 1) : shift.date,
+      ),
       field('pickupTime', 'time'),
       field('pickupPlace', 'text'),
       field('dropoffPlace', 'text'),

@@ -19,15 +19,28 @@ export function createStore({
   onMonthLoaded,
   finishWhole = (book) => book,
 }) {
-  const commit = createCommitter(storage);
+  const committer = createCommitter(storage);
   const finder = createIndexFinder(storage);
   let queue = Promise.resolve();
   let held = null;
+  let tidy = null;
+
+  function tidyUp() {
+    const job = tidy;
+    tidy = null;
+    return job?.();
+  }
+
+  async function commit(change) {
+    const outcome = await committer(change);
+    tidy = outcome.tidy;
+    return outcome.index;
+  }
 
   function enqueue(job) {
     const result = queue.then(job);
     // The caller need not wait for old slots to go, and any that stay are spare.
-    queue = result.then((outcome) => outcome?.tidy?.()).catch(() => {});
+    queue = result.finally(tidyUp).catch(() => {});
     return result;
   }
 
@@ -47,15 +60,14 @@ export function createStore({
   }
 
   async function store(book, { draft = held.index, before = held.book, ...options } = {}) {
-    const outcome = await commit({
+    const index = await commit({
       index: held.index,
       draft: withEdition(draft, { scale: book.scale, currency: book.settings.currency }),
       parts: changedParts(before, book),
       ...options,
     });
-    held = { ...held, index: outcome.index, book };
+    held = { ...held, index, book };
     publish();
-    return outcome;
   }
 
   async function openIndex(index) {
@@ -78,9 +90,8 @@ export function createStore({
       const unusedSlot = Date.now();
       await finder.keepDamagedBytes(unusedSlot);
       const index = found.index ?? emptyIndex(emptyBook(defaults()), unusedSlot);
-      const outcome = await commit({ index, draft: index, parts: [] });
+      await commit({ index, draft: index, parts: [] });
       await openIndex(index);
-      return outcome;
     });
 
   /** Resolves to whether any month is still unread. */
@@ -150,9 +161,7 @@ export function createStore({
         current: replaced.edition,
         replaced: { ...replaced, edition: current, undone: !replaced.undone },
       };
-      const outcome = await commit({ index: held.index, draft, parts: [] });
-      await openIndex(outcome.index);
-      return outcome;
+      await openIndex(await commit({ index: held.index, draft, parts: [] }));
     });
 
   /** Resolves to whether everything came back. */

@@ -24,8 +24,8 @@ test.each([
   ['ko', '2027년 3월', '3월', '2027년', '일', '토요일'],
   ['zh-TW', '2027年3月', '3月', '2027年', '週日', '星期六'],
 ])('%s names months, years and weekdays', (language, ...expected) => {
-  const { month, weekday } = wordingIn(language).format;
-  const months = ['month', 'monthOnly', 'year'].map((style) => month('2027-03', style));
+  const { date, month, weekday } = wordingIn(language).format;
+  const months = [month('2027-03'), date('2027-03-01', 'monthOnly'), date('2027-03-01', 'year')];
   expect([...months, weekday(0), weekday(6, 'wide')]).toEqual(expected);
 });
 

@@ -46,8 +46,8 @@ test('what is tracked gets its columns', () => {
 
 test('trips come in driving order under the date of their shift', () => {
   expect(linesOf(plain, 'trips').slice(1)).toEqual([
-    '2027-03-19,18:05,Rain,Rain,Hail,2,12.5,Rain',
-    '2027-03-19,01:30,,,App,,52.05,',
+    '2027-03-19,2027-03-19,18:05,Rain,Rain,Hail,2,12.5,Rain',
+    '2027-03-19,2027-03-20,01:30,,,App,,52.05,',
   ]);
 });
 
