@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import { cacheByText } from '../domain/caches';
 import { dayInMonth, toLocalDate } from '../domain/dates';
 import { minutesOnDuty, onPlainDay, timeAt, timeOf } from '../domain/times';
 
@@ -7,7 +8,7 @@ const LONG_MONTH = '2001-01';
 export function dateFormats({ t, conventions: { dateLocale, patterns }, is24Hour }) {
   const styled = (moment, style) => format(moment, patterns[style], { locale: dateLocale });
   const date = (text, style = 'day') => styled(toLocalDate(text), style);
-  const time = (text) => (is24Hour ? text : styled(onPlainDay(text), 'time12'));
+  const time = cacheByText((text) => (is24Hour ? text : styled(onPlainDay(text), 'time12')));
   const span = (from, to) => t('common.span', { from, to }).trim();
   const range = ({ start, end }, style) => span(date(start, style), date(end, style));
 

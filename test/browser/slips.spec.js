@@ -37,7 +37,11 @@ test('a second tap on Undo takes back no second fare, and its toast leaves the k
   await driver.tap('Undo last fare');
   await driver.see(/^1 trip/, 'Trip deleted');
   await expect(driver.find('button', 'Undo last fare')).toBeDisabled();
-  expect((await driver.find('button', 'Undo').boundingBox()).y).toBeLessThan(48);
+  await driver.text('Use only when safely parked').scrollIntoViewIfNeeded();
+  const [undo, topKey] = await Promise.all(
+    ['Undo', '3'].map((name) => driver.find('button', name).boundingBox()),
+  );
+  expect(undo.y + undo.height).toBeLessThan(topKey.y);
 
   await driver.tap('6', '00', 'Add fare');
   await expect(driver.find('button', 'Undo last fare')).toBeEnabled();

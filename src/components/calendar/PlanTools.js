@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { useWording } from '../../contexts/WordingContext';
 import { Button, ButtonRow } from '../Button';
-import { Choices } from '../Chip';
+import { Grid } from '../Grid';
 import { layout } from '../layout';
 import { markOptions } from '../options';
 
@@ -34,20 +34,19 @@ export const PlanTools = memo(function PlanTools({ brush, onBrush }) {
   }
 
   return (
-    <View style={layout.row}>
-      <View style={layout.fill}>
-        <Choices
-          label={t('calendar.paintHint')}
-          name={t('calendar.plan')}
-          options={[
-            ...markOptions(t),
-            { value: 'clear', label: t('calendar.clearPlan'), icon: 'eraser' },
-          ]}
-          chosen={brush}
-          onChoose={onBrush}
-        />
+    <View style={layout.stack}>
+      <Grid
+        name={t('calendar.plan')}
+        columns={4}
+        variant="labelMedium"
+        options={[...markOptions(t), { value: 'clear', label: t('calendar.clearPlan') }]}
+        chosen={brush}
+        onChoose={onBrush}
+      />
+      <View style={layout.row}>
+        <Hint style={layout.fill}>{t('calendar.paintHint')}</Hint>
+        <Button kind="filled" label={t('common.done')} onPress={() => onBrush(null)} />
       </View>
-      <Button kind="filled" label={t('common.done')} onPress={() => onBrush(null)} />
     </View>
   );
 });

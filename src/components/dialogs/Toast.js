@@ -19,7 +19,7 @@ export function Toast({ message, onUndo }) {
   const { t } = useWording();
   const dialogs = useDialogs();
   const insets = useSafeAreaInsets();
-  // On a small phone the keypad fills the lower screen.
+  // On a small phone the keypad fills the lower screen, so the toast goes just under the header.
   const isOnShift = runningShiftOf(useLogbook().book);
   const dismiss = () => dialogs.toast(null);
   useAnnouncement(message);
@@ -33,7 +33,10 @@ export function Toast({ message, onUndo }) {
       onIconPress={dismiss}
       iconAccessibilityLabel={t('common.dismiss')}
       action={onUndo && { label: t('common.undo'), onPress: onUndo, contentStyle: styles.undo }}
-      wrapperStyle={[styles.wrapper, isOnShift && { top: insets.top, bottom: 'auto' }]}
+      wrapperStyle={[
+        styles.wrapper,
+        isOnShift && { top: insets.top + TOUCH_TARGET, bottom: 'auto' },
+      ]}
     >
       {message}
     </Snackbar>

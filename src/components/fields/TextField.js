@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { TextInput, useTheme } from 'react-native-paper';
@@ -8,7 +9,7 @@ import { FieldFrame } from './FieldFrame';
  * A form's text field. Enter moves to the field named `next`; `button` sits inside, at the right.
  * It never limits or rewrites what is being typed, which would break Japanese input on iOS.
  */
-export function TextField({
+export const TextField = memo(function TextField({
   name,
   label,
   hintFor,
@@ -56,7 +57,7 @@ export function TextField({
       </View>
     </FieldFrame>
   );
-}
+});
 
 const styles = StyleSheet.create({
   box: { justifyContent: 'center' },

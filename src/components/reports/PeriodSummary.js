@@ -25,7 +25,7 @@ export const PeriodSummary = memo(function PeriodSummary({ book, period, today }
           caption={goal && t('reports.ofGoal', { percent: format.percent(percent) })}
         />
         <Tile label={t('figure.shiftCount')} value={format.number(shiftCount)} tone="secondary" />
-        <AmountTile figures={figures} name="average" />
+        {shiftCount > 0 && <AmountTile figures={figures} name="average" />}
         {shiftCount > 0 && <PayTile figures={figures} />}
       </Tiles>
       {shiftCount === 0 && (

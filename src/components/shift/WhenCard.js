@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useWording } from '../../contexts/WordingContext';
 import { Card } from '../Card';
 import { DateField } from '../fields/DateField';
@@ -11,7 +12,7 @@ function OnDuty() {
   return <Hint>{format.onDuty(useTypedShift())}</Hint>;
 }
 
-export function WhenCard() {
+export const WhenCard = memo(function WhenCard() {
   const { t } = useWording();
   return (
     <Card title={t('shift.when')} aside={<OnDuty />}>
@@ -22,4 +23,4 @@ export function WhenCard() {
       </FieldPair>
     </Card>
   );
-}
+});
