@@ -6,6 +6,7 @@ import { Button, ButtonRow } from '../Button';
 import { Grid } from '../Grid';
 import { layout } from '../layout';
 import { markOptions } from '../options';
+import { Hint } from '../Text';
 
 /** `brush` is the mark that a tap paints, 'clear', or null outside plan mode. */
 export const PlanTools = memo(function PlanTools({ brush, onBrush }) {

@@ -32,6 +32,9 @@ async function logging({ driver, launch, t, format, stop }) {
   await stop('date picker');
   await driver.tap(t('common.close'), t('common.back'), t('shift.addTrip'), t('common.save'));
   await stop('trip editor', driver.text(t('fieldError.required')));
+  await driver.tap(t('editor.pick', { label: t('trip.pickupTime') }));
+  await stop('time picker');
+  await driver.tap(t('common.close'));
   await driver.type(t('trip.fare'), '9');
   await driver.tap(t('common.back'));
   await stop('discard question');
@@ -88,7 +91,7 @@ async function reporting({ driver, launch, t, stop }) {
 
   await driver.goTo(t('tab.Settings'));
   await stop('settings');
-  for (const setting of ['startDay', 'yearStart', 'language', 'rate']) {
+  for (const setting of ['startDay', 'yearStart', 'language', 'goal', 'rate']) {
     await driver.tap(opening(t(`settings.${setting}`)));
     await stop(setting);
     await driver.tap(t('common.close'));
@@ -98,6 +101,15 @@ async function reporting({ driver, launch, t, stop }) {
   await driver.type(t('pay.commissionRate'), '50');
   await driver.tap(t('common.save'));
   await stop('terms question', driver.text(t('terms.title')));
+}
+
+/** Runs in the page, and keeps the progress dialog up until its result is called. */
+function holdFileReads() {
+  const { promise, resolve } = Promise.withResolvers();
+  File.prototype.arrayBuffer = function () {
+    return promise.then(() => Blob.prototype.arrayBuffer.call(this));
+  };
+  return resolve;
 }
 
 async function recovering({ driver, page, launch, t, stop }) {
@@ -111,7 +123,10 @@ async function recovering({ driver, page, launch, t, stop }) {
   await stop('backup question', driver.text(t('backup.created')));
   const chooser = page.waitForEvent('filechooser');
   await driver.tap(t('backup.notStored'), opening(t('restore.title')));
+  const letFileBeRead = await page.evaluateHandle(holdFileReads);
   await (await chooser).setFiles(await (await download).path());
+  await stop('progress', driver.text(t('restore.checking')));
+  await letFileBeRead.evaluate((release) => release());
   await stop('restore question', driver.text(t('restore.confirmTitle')));
 
   const damage = async (pattern) => {
