@@ -31,12 +31,18 @@ export function useFareEntry(shiftId) {
       update((current) => ({ [field]: current[field] === value ? BLANK[field] : value })),
     [update],
   );
+  const stepBack = useCallback(
+    () => update(({ minutesBack }) => ({ minutesBack: minutesBack + STEP_MINUTES })),
+    [update],
+  );
+  const backToNow = useCallback(() => update(() => ({ minutesBack: 0 })), [update]);
 
-  // The keypad clears at once, so that a double tap adds one fare and the next can be typed.
+  // The entry is taken at once, so that a double tap adds one fare and the next can be typed. It
+  // stays on the display until it is stored.
   const add = useCallback(async () => {
     const entered = latest.current;
     if (!entered.digits) return false;
-    update(() => BLANK);
+    latest.current = BLANK;
 
     const isStored = await attempt(() =>
       actions.saveTrip({
@@ -48,7 +54,7 @@ export function useFareEntry(shiftId) {
         fare: fromMajorText(entered.digits, scale),
       }),
     );
-    if (!isStored) update(() => entered);
+    update((typedSince) => (isStored ? typedSince : entered));
     return isStored;
   }, [actions, attempt, scale, shiftId, update]);
 
@@ -59,7 +65,7 @@ export function useFareEntry(shiftId) {
     toggle,
     add,
     clear: () => update(() => BLANK),
-    stepBack: () => update(({ minutesBack }) => ({ minutesBack: minutesBack + STEP_MINUTES })),
-    backToNow: () => update(() => ({ minutesBack: 0 })),
+    stepBack,
+    backToNow,
   };
 }

@@ -48,6 +48,25 @@ const TripChips = memo(function TripChips({ places, fareSource, pickupPlace, onT
   );
 });
 
+const PickupClock = memo(function PickupClock({ time, isSetBack, onStepBack, onReset }) {
+  const { t } = useWording();
+  return (
+    <>
+      <IconButton
+        icon="rewind-5"
+        tone="primary"
+        label={t('running.stepBack')}
+        onPress={onStepBack}
+      />
+      <Tap aria-label={t('running.pickupAt', { time })} onPress={onReset}>
+        <Text variant="titleMedium" tone={isSetBack ? 'tertiary' : 'onSurface'}>
+          {time}
+        </Text>
+      </Tap>
+    </>
+  );
+});
+
 export function FareEntry({ ref, shiftId, now, places, lastFare }) {
   const { paint } = useTheme();
   const { t, format } = useWording();
@@ -72,17 +91,12 @@ export function FareEntry({ ref, shiftId, now, places, lastFare }) {
     <View style={styles.entry}>
       {isRoomy && chips}
       <View style={[styles.meter, paint.ground('surface'), paint.border('outline')]}>
-        <IconButton
-          icon="rewind-5"
-          tone="primary"
-          label={t('running.stepBack')}
-          onPress={entry.stepBack}
+        <PickupClock
+          time={time}
+          isSetBack={entry.minutesBack > 0}
+          onStepBack={entry.stepBack}
+          onReset={entry.backToNow}
         />
-        <Tap aria-label={t('running.pickupAt', { time })} onPress={entry.backToNow}>
-          <Text variant="titleMedium" tone={entry.minutesBack ? 'tertiary' : 'onSurface'}>
-            {time}
-          </Text>
-        </Tap>
         <Figure
           variant={showsLast ? 'titleMedium' : 'headlineMedium'}
           tone={showsLast ? 'secondary' : 'onSurface'}
