@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { contextOptions, launchOptions } from './test/support/chromium.mjs';
@@ -10,7 +12,7 @@ export default defineConfig({
   outputDir: `test-results/${previewPort}`,
   globalSetup: './test/support/setUpBrowser.mjs',
   fullyParallel: true,
-  workers: '100%',
+  workers: availableParallelism(),
   timeout: 60_000,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
