@@ -30,6 +30,8 @@ export const daysBetween = (from, to) =>
 export const latestDate = (today) => plusMonths(today, 12);
 
 export const isWithin = (date, { start, end }) => start <= date && date <= end;
+export const touchesMonth = ({ start, end }, month) =>
+  monthOf(start) <= month && month <= monthOf(end);
 export const datesIn = ({ start, end }) =>
   countTo(daysBetween(start, end) + 1).map((days) => plusDays(start, days));
 

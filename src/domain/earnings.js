@@ -67,6 +67,10 @@ export function expensesByCategory(book, range) {
   }));
 }
 
+/** The count that the driver typed, where that is tracked, or else the trips that were logged. */
+export const tripCountOf = ({ shift, rides }, { tracked }) =>
+  (tracked.includes('tripCount') ? shift.tripCount : null) ?? (rides.length || null);
+
 /** Divides sums, over the shifts that have both figures. */
 function ratio(rows, top, bottom, factor = 1) {
   const both = rows.filter((row) => row[top] !== null && row[bottom] !== null);
@@ -82,7 +86,7 @@ export function efficiencyIn(book, range) {
     return {
       revenue: shift.revenue,
       minutes: driven > 0 ? driven : null,
-      trips: shift.tripCount ?? (rides.length || null),
+      trips: tripCountOf({ shift, rides }, book.settings),
       distance: hundredths(shift.distance),
       occupied: hundredths(shift.occupiedDistance),
     };

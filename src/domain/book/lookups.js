@@ -1,4 +1,4 @@
-import { isWithin, monthOf, weekdayOf } from '../dates';
+import { isWithin, monthOf, touchesMonth, weekdayOf } from '../dates';
 import { cacheByIdentity } from '../caches';
 import { compareText, groupInto, NONE } from '../lists';
 import { orderTrips } from '../tripOrder';
@@ -8,10 +8,8 @@ export const ALL_TIME = { start: '1900-01-01', end: '2999-12-31' };
 /** The months that hold records, oldest first. */
 export const monthsOf = cacheByIdentity((monthly) => Object.keys(monthly).sort());
 
-export function monthsIn(monthly, range) {
-  const months = { start: monthOf(range.start), end: monthOf(range.end) };
-  return monthsOf(monthly).filter((month) => isWithin(month, months));
-}
+export const monthsIn = (monthly, range) =>
+  monthsOf(monthly).filter((month) => touchesMonth(range, month));
 
 const inDateOrder = cacheByIdentity((records) =>
   [...records].sort(

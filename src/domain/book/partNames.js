@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { isRealDate, isWithin, monthOf } from '../dates';
+import { isRealDate, touchesMonth } from '../dates';
 import { COLLECTION_SHAPES } from '../shapes';
 import { MONTHLY_COLLECTIONS } from './book';
 
@@ -22,8 +22,7 @@ export const partShape = v.pipe(v.string(), v.check(isPartName));
 
 /** The damaged months that an export of this range would lack. */
 export function damagedPartsIn(damaged, range) {
-  const months = { start: monthOf(range.start), end: monthOf(range.end) };
   return damaged
     .map(({ part }) => part)
-    .filter((part) => isWithin(describePart(part).month, months));
+    .filter((part) => touchesMonth(range, describePart(part).month));
 }

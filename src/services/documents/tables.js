@@ -2,7 +2,13 @@
 // A column's `kind` says how each of them writes its values.
 import { endedLogsIn } from '../../domain/book/lookups';
 import { plusDays } from '../../domain/dates';
-import { earningsIn, efficiencyIn, expensesIn, showsEarnings } from '../../domain/earnings';
+import {
+  earningsIn,
+  efficiencyIn,
+  expensesIn,
+  showsEarnings,
+  tripCountOf,
+} from '../../domain/earnings';
 import { cutTo, periodsTouching } from '../../domain/periods';
 import { detailInWords } from '../../i18n/phrases';
 
@@ -17,8 +23,6 @@ function shiftTable(book, range, { t }) {
       ({ shift }) => shift[name],
     );
   const when = (name, ...columns) => (tracked.includes(name) ? columns : []);
-  const tripCountOf = ({ shift, rides }) =>
-    (tracked.includes('tripCount') ? shift.tripCount : null) ?? (rides.length || null);
 
   return {
     rows: endedLogsIn(book, range),
@@ -28,7 +32,7 @@ function shiftTable(book, range, { t }) {
       field('endTime', 'time'),
       field('revenue', 'money'),
       field('dispatchCount', 'number'),
-      column(t('shift.tripCount'), 'number', tripCountOf),
+      column(t('shift.tripCount'), 'number', (log) => tripCountOf(log, book.settings)),
       ...when('tips', field('tips', 'money')),
       ...when('breaks', field('breakMinutes', 'number')),
       ...when('distance', field('distance', 'number'), field('occupiedDistance', 'number')),

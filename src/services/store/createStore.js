@@ -1,5 +1,5 @@
 import { emptyBook } from '../../domain/book/book';
-import { isWithin } from '../../domain/dates';
+import { touchesMonth } from '../../domain/dates';
 import { createCommitter } from './committer';
 import { createIndexFinder } from './indexFinder';
 import { loadForHome, loadParts, monthOfPart } from './loading';
@@ -118,9 +118,9 @@ export function createStore({
 
   const loadAll = whenLoaded(() => ({ book: held.book, damaged: held.index.current.damaged }));
 
-  const loadMonths = (months) =>
+  const loadMonths = (range) =>
     enqueue(async () => {
-      held = await loadParts(storage, held, (part) => isWithin(monthOfPart(part), months));
+      held = await loadParts(storage, held, (part) => touchesMonth(range, monthOfPart(part)));
       publish();
     });
 

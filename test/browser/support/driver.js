@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { fillStorage } from '../../../dev/sample/fillWithSample';
+import { createMemoryStorage } from '../../support/memoryStorage';
 import { browserStorage } from './browserStorage';
 import { createChecks } from './checks';
 import { startingWith } from './names';
@@ -8,14 +9,9 @@ const NOW = '2027-03-20T14:00';
 const inTokyo = (wallClock) => new Date(`${wallClock}:00+09:00`);
 
 async function storedEntries(book) {
-  const entries = new Map();
-  const storage = {
-    load: async (key) => entries.get(key) ?? null,
-    save: async (key, text) => entries.set(key, text),
-    remove: async (key) => entries.delete(key),
-  };
+  const storage = createMemoryStorage();
   await fillStorage(storage, book, NOW.slice(0, 10));
-  return [...entries];
+  return [...storage.entries];
 }
 
 /** Uses the app as a driver does: by the roles and names of what is on top. */
