@@ -13,8 +13,17 @@ export default defineConfig({
   globalSetup: './test/support/setUpBrowser.mjs',
   fullyParallel: true,
   workers: availableParallelism(),
-  timeout: 60_000,
+  timeout: 120_000,
+  // Commits are serialized, so on a slow disk one assertion can wait for several of them.
+  expect: { timeout: 15_000 },
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
-  use: { ...contextOptions, launchOptions, baseURL: previewUrl(), screenshot: 'only-on-failure' },
+  use: {
+    ...contextOptions,
+    launchOptions,
+    baseURL: previewUrl(),
+    screenshot: 'only-on-failure',
+    // Shorter than `timeout`, so that a blocked action fails with its call log.
+    actionTimeout: 30_000,
+  },
 });

@@ -11,8 +11,7 @@ const book = aBook({
 
 async function killWhileTyping(driver, field, words) {
   await driver.type(field, words);
-  await expect.poll(driver.storage.read).toHaveProperty('draft', expect.stringContaining(words));
-  await driver.restart();
+  await driver.restartWithDraft(words);
   await driver.see('Continue where you left off?');
 }
 

@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { expect } from '@playwright/test';
 import { fillStorage } from '../../../dev/sample/fillWithSample';
 import { createMemoryStorage } from '../../support/memoryStorage';
 import { browserStorage } from './browserStorage';
@@ -25,6 +26,11 @@ export function createDriver(page) {
     top.getByText(words, { exact: true }).and(uncovered).filter({ visible: true });
   const setClock = (wallClock) => page.clock.setSystemTime(inTokyo(wallClock));
   const firstScreen = () => find('button').first().waitFor();
+
+  async function reloadApp() {
+    await page.reload();
+    await firstScreen();
+  }
 
   let taps = 0;
   function press(target) {
@@ -57,10 +63,21 @@ export function createDriver(page) {
       await firstScreen();
     },
 
-    /** As when the phone kills the app and the driver opens it again. */
+    /**
+     * Restarts with no editor open. A closed editor removes its draft asynchronously, and a reload
+     * before that commits would open the draft dialog over Home.
+     */
     async restart() {
-      await page.reload();
-      await firstScreen();
+      await expect.poll(storage.read).not.toHaveProperty('draft');
+      await reloadApp();
+    },
+
+    /** Restarts from an open editor, once the stored draft contains `expectedText`. */
+    async restartWithDraft(expectedText) {
+      await expect
+        .poll(storage.read)
+        .toHaveProperty('draft', expect.stringContaining(expectedText));
+      await reloadApp();
     },
 
     /** Brings the app to the foreground at a later time. */

@@ -24,10 +24,11 @@ export async function deleteRecord(driver, kind) {
   await driver.seeNo(`Edit ${kind}`);
 }
 
-/** From Settings or the first launch. */
+/** From Settings or the first launch. Resolves once `choice` is stored and shown in its row. */
 export async function chooseSetting(driver, setting, choice) {
   await driver.open(setting);
   await driver.choose(new RegExp(`^${choice}`));
+  await driver.find('button', new RegExp(choice)).waitFor();
 }
 
 /** From Settings. Gives the file, and leaves open the question whether it was stored. */
