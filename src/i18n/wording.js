@@ -45,6 +45,8 @@ export function createWording({ language: tag, currency, scale, phone }) {
     scale,
     conventions,
   });
+  // The built-in `number` format creates and retains an Intl.NumberFormat for each distinct `count`.
+  i18next.services.formatter.add('number', numbers.number);
   const dates = dateFormats({ t, conventions, is24Hour });
   const orBlank = (toText) => (value) => ((value ?? null) === null ? '' : toText(value));
 

@@ -25,6 +25,14 @@ test('a figure that cannot be worked out is a dash, and zero is not', () => {
   expect([money(null), percent(null), money(0), percent(0)]).toEqual(['—', '—', '¥0', '0%']);
 });
 
+test('translating a count creates no Intl.NumberFormat', () => {
+  const { t } = wordingIn('en');
+  const constructorSpy = jest.spyOn(Intl, 'NumberFormat');
+  expect(t('count.trips', { count: 1234 })).toBe('1,234 trips');
+  expect(constructorSpy).not.toHaveBeenCalled();
+  constructorSpy.mockRestore();
+});
+
 describe('short money', () => {
   test.each([
     ['ja', 'JPY', 0, '0'],
