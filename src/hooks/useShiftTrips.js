@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useLogbook, useLogbookActions } from '../contexts/LogbookContext';
 import { useUnsavedTrips } from '../contexts/UnsavedTripsContext';
-import { findById, tripsOf } from '../domain/book/lookups';
+import { findById, getTripsByShiftId } from '../domain/book/lookups';
 import { NONE, upsert } from '../domain/lists';
 import { fromMajorText, toMajorText } from '../domain/money';
 
@@ -12,7 +12,7 @@ export function useShiftTrips(shiftId) {
   const { held, setHeld } = useUnsavedTrips();
   const { scale } = book;
   const shift = findById(book.shifts, shiftId);
-  const stored = shift ? tripsOf(book, shift) : NONE;
+  const stored = getTripsByShiftId(book, shiftId);
 
   const drafted = useMemo(() => held.filter((trip) => trip.shiftId === shiftId), [held, shiftId]);
   const unsaved = useMemo(

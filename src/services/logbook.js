@@ -10,7 +10,7 @@ import {
   withShift,
   withTrips,
 } from '../domain/book/edits';
-import { findById, runningShiftOf, storedTrip, tripsOf } from '../domain/book/lookups';
+import { findById, getTripsByShiftId, runningShiftOf } from '../domain/book/lookups';
 import { reinstate } from '../domain/book/reinstate';
 import { withCurrency } from '../domain/book/scale';
 import { dateOf } from '../domain/dates';
@@ -116,20 +116,21 @@ export function createLogbook({ storage, preferences, notify }) {
 
     removeShift: (id) =>
       remove(
-        (book) => {
-          const shift = findById(book.shifts, id);
-          return [
-            { collection: 'shifts', value: [shift] },
-            { collection: 'trips', value: shift ? tripsOf(book, shift) : NONE },
-          ];
-        },
+        (book) => [
+          { collection: 'shifts', value: [findById(book.shifts, id)] },
+          { collection: 'trips', value: getTripsByShiftId(book, id) },
+        ],
         (book) => withoutShift(book, id),
       ),
 
     saveTrip: (trip) => change((book) => withTrips(book, [trip])),
     removeTrip: (trip) =>
       remove(
-        (book) => [{ collection: 'trips', value: [storedTrip(book, trip)] }],
+        (book) => {
+          const trips = getTripsByShiftId(book, trip.shiftId);
+          const index = trips.findIndex(({ id }) => id === trip.id);
+          return [{ collection: 'trips', value: [trips[index]], index }];
+        },
         (book) => withoutTrip(book, trip),
       ),
 
@@ -176,8 +177,8 @@ export function createLogbook({ storage, preferences, notify }) {
     removeSearch: (search) =>
       remove(
         ({ savedSearches }) => {
-          const position = savedSearches.findIndex(({ id }) => id === search.id);
-          return [{ collection: 'savedSearches', value: [savedSearches[position]], position }];
+          const index = savedSearches.findIndex(({ id }) => id === search.id);
+          return [{ collection: 'savedSearches', value: [savedSearches[index]], index }];
         },
         (book) => withoutSearch(book, search.id),
       ),

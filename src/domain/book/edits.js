@@ -5,7 +5,7 @@ import { groupInto, NONE, upsert } from '../lists';
 import { markOn, withMarks } from '../plans';
 import { Refusal } from '../Refusal';
 import { COLLECTION_SHAPES, settingsShape } from '../shapes';
-import { findById, runningShiftOf, tripsOf } from './lookups';
+import { findById, getTripsByShiftId, runningShiftOf, tripsOf } from './lookups';
 
 function changeMonth(book, collection, month, change) {
   const { [month]: before = NONE, ...others } = book[collection];
@@ -39,6 +39,13 @@ function dateOfTrip(book, trip) {
 
 export const withTrips = (book, trips) =>
   put(book, 'trips', trips, (trip) => dateOfTrip(book, trip));
+
+/** Inserts `trip` at `index` in the entry order of its shift's trips. */
+export function insertTrip(book, trip, index) {
+  const laterTrips = getTripsByShiftId(book, trip.shiftId).slice(index);
+  const truncatedBook = drop(book, 'trips', laterTrips, dateOfTrip(book, trip));
+  return withTrips(truncatedBook, [trip, ...laterTrips]);
+}
 
 export const withoutTrip = (book, trip) => drop(book, 'trips', [trip], dateOfTrip(book, trip));
 

@@ -53,10 +53,13 @@ const byShift = cacheByIdentity((trips) => groupInto(trips, (trip) => trip.shift
 export const tripsOf = (book, shift) =>
   byShift(book.trips[monthOf(shift.date)] ?? NONE).get(shift.id) ?? NONE;
 
-export function storedTrip(book, { id, shiftId }) {
+export function getTripsByShiftId(book, shiftId) {
   const shift = findById(book.shifts, shiftId);
-  return shift && tripsOf(book, shift).find((trip) => trip.id === id);
+  return shift ? tripsOf(book, shift) : NONE;
 }
+
+export const storedTrip = (book, { id, shiftId }) =>
+  getTripsByShiftId(book, shiftId).find((trip) => trip.id === id);
 
 const logsOf = cacheByIdentity((shifts) =>
   cacheByIdentity((trips) =>

@@ -1,7 +1,7 @@
 // Brings back records that were held outside the book: by an undo, or in a damaged part.
 import { compareText, upsert } from '../lists';
 import { emptyBook } from './book';
-import { withExpense, withSettings, withShift, withTrips } from './edits';
+import { insertTrip, withExpense, withSettings, withShift, withTrips } from './edits';
 import { findById, storedTrip } from './lookups';
 import { atCurrencyScale, atScale, rescaled } from './scale';
 
@@ -22,21 +22,24 @@ function mergeSettings(book, held, { phoneLanguage }) {
   });
 }
 
-// A search's place is its age, which decides when it is crowded out.
-function mergeSearches(book, held, { position = 0 }) {
-  const earlier = book.savedSearches.slice(0, position);
+// `savedSearches` is ordered by age, so `index` decides when a search is evicted.
+function mergeSearches(book, held, { index = 0 }) {
+  const earlier = book.savedSearches.slice(0, index);
   return { ...book, savedSearches: upsert([...earlier, ...held], book.savedSearches) };
+}
+
+// `index` is set for a single deleted trip. Appending that would make it the target of "Undo last fare".
+function mergeTrips(book, trips, { index }) {
+  const missingTrips = trips.filter((trip) => !storedTrip(book, trip));
+  if (index === undefined || missingTrips.length === 0) return withTrips(book, missingTrips);
+  return insertTrip(book, missingTrips[0], index);
 }
 
 // Where both hold the same record, what was logged since wins.
 const MERGES = {
   shifts: (book, held) => missingFrom(book.shifts, held).reduce(withShift, book),
   expenses: (book, held) => missingFrom(book.expenses, held).reduce(withExpense, book),
-  trips: (book, held) =>
-    withTrips(
-      book,
-      held.filter((trip) => !storedTrip(book, trip)),
-    ),
+  trips: mergeTrips,
   dayPlans: (book, held) => ({
     ...book,
     dayPlans: upsert(held, book.dayPlans, 'date').sort((a, b) => compareText(a.date, b.date)),
