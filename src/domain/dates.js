@@ -5,6 +5,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { isExists } from 'date-fns/isExists';
 import { WEEKDAYS } from '../constants/choices';
+import { cacheByIdentity } from './caches';
 import { countTo } from './lists';
 
 const numbersOf = (date) => [+date.slice(0, 4), date.slice(5, 7) - 1, +date.slice(8, 10)];
@@ -32,8 +33,9 @@ export const latestDate = (today) => plusMonths(today, 12);
 export const isWithin = (date, { start, end }) => start <= date && date <= end;
 export const touchesMonth = ({ start, end }, month) =>
   monthOf(start) <= month && month <= monthOf(end);
-export const datesIn = ({ start, end }) =>
-  countTo(daysBetween(start, end) + 1).map((days) => plusDays(start, days));
+export const datesIn = cacheByIdentity(({ start, end }) =>
+  countTo(daysBetween(start, end) + 1).map((days) => plusDays(start, days)),
+);
 
 export const weekdaysFrom = (firstWeekday) => WEEKDAYS.map((day) => (day + firstWeekday) % 7);
 

@@ -46,12 +46,21 @@ export function outlookOf(book, today) {
   };
 }
 
-function runningTotals(book, period, expected) {
-  const byDate = groupInto(endedShiftsIn(book, period), (shift) => shift.date);
-  let total = Big(0);
+function getCumulativeRevenue(book, period) {
+  const shiftsByDate = groupInto(endedShiftsIn(book, period), (shift) => shift.date);
+  let total = 0;
   return datesIn(period).map((date) => {
-    total = total.plus(sumOf(byDate.get(date) ?? NONE, 'revenue')).plus(expected?.get(date) ?? 0);
-    return roundHalfUp(total);
+    total += sumOf(shiftsByDate.get(date) ?? NONE, 'revenue');
+    return total;
+  });
+}
+
+/** Adds the running sum of `expectedByDate` to `totals`, which has one entry for each of `dates`. */
+function addExpectedRevenue(totals, dates, expectedByDate) {
+  let expectedTotal = Big(0);
+  return totals.map((total, index) => {
+    expectedTotal = expectedTotal.plus(expectedByDate.get(dates[index]) ?? 0);
+    return total + roundHalfUp(expectedTotal);
   });
 }
 
@@ -65,13 +74,13 @@ export function progressOf(book, period, today) {
   const isKnown = (date) =>
     expected ? date <= day && date < figures.openWorkdays[0] : date <= day || date <= lastLogged;
 
-  const totals = runningTotals(book, period, expected);
-  const previous = runningTotals(book, stepPeriod(period, -1));
+  const totals = getCumulativeRevenue(book, period);
+  const previous = getCumulativeRevenue(book, stepPeriod(period, -1));
   return {
     dates,
     goal: figures.goal,
     actual: totals.slice(0, dates.filter(isKnown).length),
-    forecast: expected ? totals : NONE,
+    forecast: expected ? addExpectedRevenue(totals, dates, expected) : NONE,
     // A longer period's extra days fall on the last day of this one.
     previous: previous.at(-1)
       ? [...previous.slice(0, dates.length).slice(0, -1), previous.at(-1)]
