@@ -16,6 +16,7 @@ export function SearchControls({ criteria, onChange, onOpenFilters }) {
   const { t } = wording;
   const clear = (fields) =>
     onChange(Object.fromEntries(fields.map((name) => [name, NO_CRITERIA[name]])));
+  const activeFilters = filtersInWords(wording, criteria);
   const { fontFamily, fontSize } = fonts.bodyLarge;
 
   return (
@@ -43,17 +44,19 @@ export function SearchControls({ criteria, onChange, onOpenFilters }) {
           onPress={onOpenFilters}
         />
       </View>
-      <ChipRow scrolls>
-        {filtersInWords(wording, criteria).map(({ fields, label }) => (
-          <Chip
-            key={fields[0]}
-            label={label}
-            endIcon="close"
-            aria-label={t('search.removeFilter', { label })}
-            onPress={() => clear(fields)}
-          />
-        ))}
-      </ChipRow>
+      {activeFilters.length > 0 && (
+        <ChipRow scrolls>
+          {activeFilters.map(({ fields, label }) => (
+            <Chip
+              key={fields[0]}
+              label={label}
+              endIcon="close"
+              aria-label={t('search.removeFilter', { label })}
+              onPress={() => clear(fields)}
+            />
+          ))}
+        </ChipRow>
+      )}
     </View>
   );
 }
