@@ -15,6 +15,7 @@ export function useFareEntry(shiftId) {
   const { scale } = useWording();
   const { attempt } = useAttempt();
   const [entry, setEntry] = useState(BLANK);
+  const [activeKey, setActiveKey] = useState(null);
   const latest = useRef(BLANK);
 
   const update = useCallback((changesTo) => {
@@ -58,9 +59,14 @@ export function useFareEntry(shiftId) {
     return isStored;
   }, [actions, attempt, scale, shiftId, update]);
 
+  // `activeKey` is displayed from touch-down, but only `pressKey` commits it to the entry.
+  const digits = activeKey ? afterKey(entry.digits, activeKey) : entry.digits;
+
   return {
     ...entry,
-    fare: fromMajorText(entry.digits || '0', scale),
+    digits,
+    fare: fromMajorText(digits || '0', scale),
+    setActiveKey,
     pressKey,
     toggle,
     add,

@@ -111,7 +111,8 @@ export function FareEntry({ ref, shiftId, now, places, lastFare }) {
       </View>
       <Keypad
         keyHeight={isRoomy ? TOUCH_TARGET + GAP.md : TOUCH_TARGET}
-        onKey={entry.pressKey}
+        onActiveKeyChange={entry.setActiveKey}
+        onKeyPress={entry.pressKey}
         onAdd={entry.add}
       />
       {!isRoomy && chips}

@@ -1,11 +1,11 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, TouchableHighlight, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { CURRENCIES } from '../../constants/currencies';
 import { GAP, GRID_TEXT_GROWTH, RADIUS } from '../../constants/theme';
 import { useWording } from '../../contexts/WordingContext';
 import { Icon } from '../Icon';
-import { Tap } from '../Tap';
+import { layout } from '../layout';
 import { Text } from '../Text';
 
 const DIGIT_ROWS = [
@@ -14,15 +14,39 @@ const DIGIT_ROWS = [
   ['7', '8', '9'],
 ];
 
-export const Keypad = memo(function Keypad({ keyHeight, onKey, onAdd }) {
+/** Not `Tap`: Pressable delays `onPressOut` by up to 130 ms, into the next key's press. */
+function Key({ style, ...props }) {
+  const { colors } = useTheme();
+  return (
+    <TouchableHighlight
+      accessibilityRole="button"
+      underlayColor={colors.primaryContainer}
+      activeOpacity={1}
+      delayPressIn={0}
+      style={[styles.key, style]}
+      {...props}
+    />
+  );
+}
+
+/**
+ * `onActiveKeyChange` gets a key on touch-down, and null when that touch ends. `onKeyPress` gets it
+ * on release, unless the touch left the key or became a scroll.
+ */
+export const Keypad = memo(function Keypad({ keyHeight, onActiveKeyChange, onKeyPress, onAdd }) {
   const { colors, paint } = useTheme();
   const { t, currency, decimalMark } = useWording();
   const rows = [...DIGIT_ROWS, ['0', CURRENCIES[currency].digits ? '.' : '00']];
-  const plain = {
-    minHeight: keyHeight,
-    backgroundColor: colors.surface,
-    borderColor: colors.outlineVariant,
-  };
+  const inputKeyStyle = [
+    { minHeight: keyHeight },
+    paint.ground('surface'),
+    paint.border('outlineVariant'),
+  ];
+  const getKeyHandlers = (key) => ({
+    onPressIn: () => onActiveKeyChange(key),
+    onPressOut: () => onActiveKeyChange(null),
+    onPress: () => onKeyPress(key),
+  });
 
   return (
     <View style={styles.row}>
@@ -30,42 +54,41 @@ export const Keypad = memo(function Keypad({ keyHeight, onKey, onAdd }) {
         {rows.map((keys) => (
           <View key={keys[0]} style={styles.row}>
             {keys.map((key) => (
-              <Tap
+              <Key
                 key={key}
                 aria-label={key === '.' ? t('running.decimalPoint') : undefined}
-                onPress={() => onKey(key)}
-                style={[styles.key, styles.grows, plain]}
+                style={[layout.fill, inputKeyStyle]}
+                {...getKeyHandlers(key)}
               >
                 <Text variant="headlineSmall" maxFontSizeMultiplier={GRID_TEXT_GROWTH}>
                   {key === '.' ? decimalMark : key}
                 </Text>
-              </Tap>
+              </Key>
             ))}
           </View>
         ))}
       </View>
       <View style={styles.commands}>
-        <Tap
-          aria-label={t('running.erase')}
-          onPress={() => onKey('erase')}
-          style={[styles.key, plain]}
-        >
+        <Key aria-label={t('running.erase')} style={inputKeyStyle} {...getKeyHandlers('erase')}>
           <Icon name="backspace-outline" />
-        </Tap>
-        <Tap
+        </Key>
+        <Key
           onPress={onAdd}
-          style={[styles.key, styles.grows, paint.ground('secondary'), paint.border('secondary')]}
+          underlayColor={colors.onSecondaryContainer}
+          style={[layout.fill, paint.ground('secondary'), paint.border('secondary')]}
         >
-          <Icon name="plus" tone="onSecondary" />
-          <Text
-            variant="titleSmall"
-            tone="onSecondary"
-            centered
-            maxFontSizeMultiplier={GRID_TEXT_GROWTH}
-          >
-            {t('running.addFare')}
-          </Text>
-        </Tap>
+          <View style={styles.addLabel}>
+            <Icon name="plus" tone="onSecondary" />
+            <Text
+              variant="titleSmall"
+              tone="onSecondary"
+              centered
+              maxFontSizeMultiplier={GRID_TEXT_GROWTH}
+            >
+              {t('running.addFare')}
+            </Text>
+          </View>
+        </Key>
       </View>
     </View>
   );
@@ -77,9 +100,10 @@ const styles = StyleSheet.create({
   commands: { flex: 3, gap: GAP.xs },
   key: {
     alignItems: 'center',
+    justifyContent: 'center',
     paddingHorizontal: GAP.xs,
     borderRadius: RADIUS.card,
     borderWidth: 1,
   },
-  grows: { flex: 1 },
+  addLabel: { alignItems: 'center', alignSelf: 'stretch' },
 });
