@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GAP } from '../constants/theme';
 import { useWording } from '../contexts/WordingContext';
@@ -6,7 +7,7 @@ import { Icon } from './Icon';
 import { layout } from './layout';
 import { Text } from './Text';
 
-export function SafetyReminder() {
+export const SafetyReminder = memo(function SafetyReminder() {
   const { t } = useWording();
   return (
     <View style={styles.reminder}>
@@ -16,7 +17,7 @@ export function SafetyReminder() {
       </Text>
     </View>
   );
-}
+});
 
 const POINTS = {
   parked: 'car-brake-parking',

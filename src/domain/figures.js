@@ -1,7 +1,7 @@
 import { endedShiftsIn } from './book/lookups';
 import { datesIn } from './dates';
 import { sumOf } from './lists';
-import { divideRounded } from './money';
+import { divideRounded, getPercentOfTarget } from './money';
 import { nextTier, payWorking } from './pay';
 import { periodOf, stepPeriod } from './periods';
 import { markOn } from './plans';
@@ -33,8 +33,7 @@ export function periodFigures(book, period, today) {
     average: divideRounded(revenue, shifts.length),
     goal,
     toGo,
-    // Rounded down, so that 100% never shows before the goal is met.
-    percent: goal && Math.floor((revenue * 100) / goal),
+    percent: getPercentOfTarget(revenue, goal),
     goalState: goalState(goal, revenue, remainingShifts),
     openWorkdays,
     remainingShifts,

@@ -10,6 +10,9 @@ const Whole = Object.assign(Big(), { DP: 0, RM: Big.roundHalfUp });
 export const divideRounded = (amount, divisor) =>
   divisor ? Whole(String(amount)).div(divisor).toNumber() : null;
 
+/** Rounded down, so that the result reaches 100 only once `amount` reaches `target`. */
+export const getPercentOfTarget = (amount, target) => target && Math.floor((amount * 100) / target);
+
 /** 1250 at scale 2 is "12.50". */
 export const toMajorText = (amount, scale) => Big(`${amount}e-${scale}`).toFixed(scale);
 export const fromMajorText = (text, scale) => Big(`${text}e${scale}`).toNumber();

@@ -3,6 +3,7 @@ import { subMinutes } from 'date-fns/subMinutes';
 import { ENTRY_LIMITS } from '../constants/limits';
 import { plusDays } from './dates';
 import { sumOf } from './lists';
+import { getPercentOfTarget } from './money';
 import { timeOf, toMoment } from './times';
 
 export const minutesRunning = (shift, now) =>
@@ -11,6 +12,16 @@ export const minutesRunning = (shift, now) =>
 /** Over 24 hours by the wall clock, past which an end time would read as a short shift. */
 export const isForgotten = (shift, now) =>
   minutesRunning({ ...shift, date: plusDays(shift.date, 1) }, now) > 0;
+
+/** `targetPercent` and `remainingAmount` are null when `target` is null. */
+export function getShiftProgress(trips, target) {
+  const fareTotal = sumOf(trips, 'fare');
+  return {
+    fareTotal,
+    targetPercent: getPercentOfTarget(fareTotal, target),
+    remainingAmount: target && Math.max(0, target - fareTotal),
+  };
+}
 
 /** What "End shift" proposes. A forgotten shift gets no end time, since now would be wrong. */
 export const proposedEnding = (shift, trips, now) => ({

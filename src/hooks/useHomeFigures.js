@@ -4,13 +4,14 @@ import { useWording } from '../contexts/WordingContext';
 import { isBackupDue } from '../domain/backupReminder';
 import { latestOf, runningShiftOf } from '../domain/book/lookups';
 import { weekOf } from '../domain/dates';
-import { daysIn } from '../domain/days';
+import { daysIn, likelyShiftDate } from '../domain/days';
 import { figuresOn } from '../domain/figures';
 import { outlookOf } from '../domain/forecast';
+import { timeOf } from '../domain/times';
 
 const RECENT_SHIFTS = 3;
 
-/** None of these depend on trips, so adding a fare leaves their cards undrawn. */
+/** The result does not depend on `book.trips`, so it keeps its identity when a fare is added. */
 export function useHomeFigures(today) {
   const { shifts, dayPlans, settings } = useLogbook().book;
   const { firstWeekday } = useWording();
@@ -24,6 +25,7 @@ export function useHomeFigures(today) {
       week: daysIn(book, weekOf(today, firstWeekday)),
       recent: latestOf(shifts, (shift) => !shift.running, RECENT_SHIFTS),
       needsBackup: isBackupDue(book, today),
+      getDefaultShiftDate: () => likelyShiftDate(book, today, timeOf(new Date())),
     };
   }, [shifts, dayPlans, settings, today, firstWeekday]);
 }

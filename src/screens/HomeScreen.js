@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Button, ButtonRow } from '../components/Button';
 import { Card } from '../components/Card';
 import { DamageNotice } from '../components/DamageNotice';
@@ -11,26 +12,36 @@ import { RecentShifts } from '../components/home/RecentShifts';
 import { WeekCard } from '../components/home/WeekCard';
 import { RunningShift } from '../components/running/RunningShift';
 import { Screen } from '../components/Screen';
-import { useLogbook } from '../contexts/LogbookContext';
 import { useWording } from '../contexts/WordingContext';
-import { likelyShiftDate } from '../domain/days';
-import { timeOf } from '../domain/times';
 import { useToday } from '../hooks/useClock';
 import { useHomeFigures } from '../hooks/useHomeFigures';
 import { useOpenEditor } from '../hooks/useOpenEditor';
 import { useShiftEnding } from '../hooks/useShiftEnding';
 
 export function HomeScreen() {
-  const { book } = useLogbook();
+  const today = useToday();
+  return <HomeContent today={today} {...useHomeFigures(today)} />;
+}
+
+/** Memoized on props that do not depend on trips, so adding a fare re-renders only RunningShift. */
+const HomeContent = memo(function HomeContent({
+  today,
+  figures,
+  forecast,
+  target,
+  running,
+  week,
+  recent,
+  needsBackup,
+  getDefaultShiftDate,
+}) {
   const { t } = useWording();
   const open = useOpenEditor();
-  const today = useToday();
-  const { figures, forecast, target, running, week, recent, needsBackup } = useHomeFigures(today);
   const { keypadRef, end } = useShiftEnding(running);
   // After midnight on the cutoff, a running shift's forecast is still for the period before.
   const forecastsLastPeriod = forecast && forecast.end !== figures.period.end;
 
-  const newShift = () => open.shift({ date: likelyShiftDate(book, today, timeOf(new Date())) });
+  const newShift = () => open.shift({ date: getDefaultShiftDate() });
 
   const runningActions = (
     <ButtonRow>
@@ -65,8 +76,8 @@ export function HomeScreen() {
       />
       <WeekCard days={week} today={today} target={running ? null : target} />
       {needsBackup && <BackupNudge />}
-      <AutoSearches savedSearches={book.savedSearches} />
+      <AutoSearches />
       {recent.length > 0 && <RecentShifts shifts={recent} />}
     </Screen>
   );
-}
+});

@@ -1,6 +1,7 @@
 import { bestPlacesAround } from '../../src/domain/aroundNow';
 import {
   afterKey,
+  getShiftProgress,
   isForgotten,
   minutesRunning,
   proposedEnding,
@@ -26,6 +27,16 @@ test.each([
 
 test('the pickup time steps back over midnight', () => {
   expect(timeBefore(new Date(2027, 2, 16, 0, 2), 5)).toBe('23:57');
+});
+
+test.each([
+  [10_000, { targetPercent: 33, remainingAmount: 6700 }],
+  [3301, { targetPercent: 99, remainingAmount: 1 }],
+  [3000, { targetPercent: 110, remainingAmount: 0 }],
+  [null, { targetPercent: null, remainingAmount: null }],
+])('fares of 3,300 against a target of %p give %j', (target, expected) => {
+  const trips = [{ fare: 2400 }, { fare: 900 }];
+  expect(getShiftProgress(trips, target)).toEqual({ fareTotal: 3300, ...expected });
 });
 
 describe('ending a shift', () => {

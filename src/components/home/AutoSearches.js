@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { GAP, RADIUS } from '../../constants/theme';
+import { useLogbook } from '../../contexts/LogbookContext';
 import { useWording } from '../../contexts/WordingContext';
 import { searchTitle } from '../../i18n/phrases';
 import { Card } from '../Card';
@@ -37,7 +38,8 @@ const SearchChip = memo(function SearchChip({ search }) {
   );
 });
 
-export const AutoSearches = memo(function AutoSearches({ savedSearches }) {
+export function AutoSearches() {
+  const { savedSearches } = useLogbook().book;
   const { t } = useWording();
   const automatic = savedSearches.filter((search) => search.auto);
   return (
@@ -51,7 +53,7 @@ export const AutoSearches = memo(function AutoSearches({ savedSearches }) {
       </Card>
     )
   );
-});
+}
 
 const styles = StyleSheet.create({
   badge: {
