@@ -112,6 +112,20 @@ function holdFileReads() {
   return resolve;
 }
 
+/** Runs in the page. The next render that formats a number throws, without logging that error. */
+function injectRenderError() {
+  const injectedError = new Error('Injected Intl.NumberFormat failure');
+  const logError = console.error;
+  console.error = (...args) => {
+    if (!args.includes(injectedError)) logError(...args);
+  };
+  Object.defineProperty(Intl.NumberFormat.prototype, 'format', {
+    get() {
+      throw injectedError;
+    },
+  });
+}
+
 async function recovering({ driver, page, launch, t, stop }) {
   await launch();
   await driver.goTo(t('tab.Settings'));
@@ -128,6 +142,11 @@ async function recovering({ driver, page, launch, t, stop }) {
   await stop('progress', driver.text(t('restore.checking')));
   await letFileBeRead.evaluate((release) => release());
   await stop('restore question', driver.text(t('restore.confirmTitle')));
+
+  await driver.tap(t('common.cancel'));
+  await page.evaluate(injectRenderError);
+  await driver.goTo(t('tab.Reports'));
+  await stop('crash screen', driver.text(t('crash.title')));
 
   const damage = async (pattern) => {
     // With the app closed, so that it cannot write over the damage.
