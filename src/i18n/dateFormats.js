@@ -11,6 +11,8 @@ export function dateFormats({ t, conventions: { dateLocale, patterns }, is24Hour
   const time = cacheByText((text) => (is24Hour ? text : styled(onPlainDay(text), 'time12')));
   const span = (from, to) => t('common.span', { from, to }).trim();
   const range = ({ start, end }, style) => span(date(start, style), date(end, style));
+  /** Empty in a language whose `patterns.periodName` is empty. */
+  const formatPeriodName = (period) => patterns.periodName && date(period.end, 'periodName');
 
   const duration = (minutes) =>
     t('common.duration', { hours: Math.floor(minutes / 60), minutes: minutes % 60 });
@@ -23,8 +25,8 @@ export function dateFormats({ t, conventions: { dateLocale, patterns }, is24Hour
     duration,
     timeInShift: (text, isNextDay) => time(text) + (isNextDay ? ' +1' : ''),
     instant: (iso) => `${styled(new Date(iso), 'dayInYear')} ${time(timeOf(new Date(iso)))}`,
-    period: (period) =>
-      [patterns.periodName && date(period.end, 'periodName'), range(period)].join(' ').trim(),
+    periodName: formatPeriodName,
+    period: (period) => [formatPeriodName(period), range(period)].join(' ').trim(),
     month: (month) => date(dayInMonth(month, 1), 'month'),
     dayOfMonth: (day) => date(dayInMonth(LONG_MONTH, day), 'dayOfMonth'),
     weekday: (weekday, width = 'abbreviated') => dateLocale.localize.day(weekday, { width }),

@@ -77,9 +77,10 @@ export function ReportsScreen({ navigation }) {
     >
       <DamageNotice />
       <Pager
-        title={format.period(period)}
+        title={format.range(period)}
         subtitle={joinFacts(
           format.date(period.end, 'year'),
+          format.periodName(period),
           month === currentMonth && t('reports.current'),
         )}
         previousLabel={t('reports.previous')}

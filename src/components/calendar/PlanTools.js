@@ -19,7 +19,6 @@ export const PlanTools = memo(function PlanTools({ brush, onBrush }) {
         <Button
           kind="outlined"
           grows
-          icon="calendar-sync-outline"
           label={t('rota.title')}
           onPress={() => navigation.navigate('RotaEditor')}
         />

@@ -74,7 +74,7 @@ export const Keypad = memo(function Keypad({ keyHeight, onActiveKeyChange, onKey
         </Key>
         <Key
           onPress={onAdd}
-          underlayColor={colors.onSecondaryContainer}
+          underlayColor={colors.secondaryPressed}
           style={[layout.fill, paint.ground('secondary'), paint.border('secondary')]}
         >
           <View style={styles.addLabel}>
