@@ -4,6 +4,9 @@ const iosPreset = require('jest-expo/ios/jest-preset');
 // uuid ships only ES modules, so Babel has to see it as it does React Native's packages.
 const letUuidThrough = (pattern) => pattern.replace('(?!(', '(?!(uuid|');
 
+// A global lookup in Jest's VM context is slow, and Babel's helpers make one on every call.
+const sandboxInjectedGlobals = ['Array', 'JSON', 'Math', 'Number', 'Object', 'Symbol'];
+
 const phoneProject = (platform, preset) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
@@ -12,6 +15,7 @@ const phoneProject = (platform, preset) => ({
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setUpPhone.js'],
   transformIgnorePatterns: preset.transformIgnorePatterns.map(letUuidThrough),
+  sandboxInjectedGlobals,
 });
 
 module.exports = {
@@ -25,6 +29,7 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/test/{rules,services,config}/**/*.test.js'],
       transformIgnorePatterns: ['/node_modules/(?!uuid/)'],
+      sandboxInjectedGlobals,
     },
     phoneProject('ios', iosPreset),
     phoneProject('android', androidPreset),
