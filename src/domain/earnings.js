@@ -13,23 +13,28 @@ export const showsEarnings = ({ payRule, pastPay, tracked }) =>
   Boolean(payRule) || pastPay.some((terms) => terms.payRule) || tracked.length > 0;
 
 /**
- * Pay is worked out for a whole period. A range that cuts one gets the share that its shifts
- * earned, rounded so that neighbouring ranges add up to the period's pay.
+ * The part of `period`'s pay that belongs to the shifts in `range`. `perShift` is allocated by shift
+ * and the rest by revenue. Cumulative totals are rounded, so adjacent ranges sum to the period's pay.
  */
-function payWithin(book, period, range) {
+function allocatePay(book, period, range) {
   const shifts = endedShiftsIn(book, period);
   const revenue = sumOf(shifts, 'revenue');
   const working = payWorking(termsFor(book.settings, period), revenue, shifts.length);
-  const weightOf = (some) => (revenue ? sumOf(some, 'revenue') : some.length);
-  const earnedBy = (counts) =>
-    divideRounded(
-      Big(working?.pay ?? revenue).times(weightOf(shifts.filter(counts))),
-      weightOf(shifts),
-    ) ?? 0;
+  const perShiftAmount = working?.rule.perShift ?? 0;
+  const proratedAmount = working ? working.pay - working.forShifts : revenue;
+  const getWeight = (subset) => (revenue ? sumOf(subset, 'revenue') : subset.length);
+
+  function getSubsetPay(isIncluded) {
+    const subset = shifts.filter(isIncluded);
+    const share = divideRounded(Big(proratedAmount).times(getWeight(subset)), getWeight(shifts));
+    return (share ?? 0) + perShiftAmount * subset.length;
+  }
 
   return {
     hasRate: working !== null,
-    amount: earnedBy(({ date }) => date <= range.end) - earnedBy(({ date }) => date < range.start),
+    amount:
+      getSubsetPay(({ date }) => date <= range.end) -
+      getSubsetPay(({ date }) => date < range.start),
   };
 }
 
@@ -39,7 +44,7 @@ export function earningsIn(book, range) {
   const shifts = endedShiftsIn(book, range);
   const shares = shifts.length
     ? periodsTouching({ start: shifts[0].date, end: shifts.at(-1).date }, periodStartDay).map(
-        (period) => payWithin(book, period, range),
+        (period) => allocatePay(book, period, range),
       )
     : NONE;
 

@@ -138,6 +138,19 @@ describe('a year from 6 April', () => {
     expect(earningsIn(book, { start: '2027-04-06', end: '2028-04-05' }).pay).toBe(1800);
   });
 
+  test('pays a daily lease for its own shifts only', () => {
+    const book = aBook({
+      settings: { commissionRate: 100, payRule: { perShift: -10_000 } },
+      shifts: [
+        aShift('2027-04-03', 15_000),
+        aShift('2027-04-05', 15_000),
+        aShift('2027-04-06', 70_000),
+      ],
+    });
+    expect(earningsIn(book, YEAR).pay).toBe(10_000);
+    expect(earningsIn(book, { start: '2027-04-06', end: '2028-04-05' }).pay).toBe(60_000);
+  });
+
   test('is the sum of its months in every figure, also when the terms changed on the way', () => {
     const date = anyDateFrom('2026-03-01', 430);
     const amount = fc.oneof(fc.constant(0), fc.nat(90_000));
