@@ -2,6 +2,7 @@
 import * as v from 'valibot';
 import { monthsOf, recordsIn } from './book/lookups';
 import { dayInMonth, plusDays } from './dates';
+import { periodOf } from './periods';
 import { settingsShape } from './shapes';
 
 const KINDS = {
@@ -12,6 +13,7 @@ const KINDS = {
 const kindOf = (changes) => ('goalPerPeriod' in changes ? KINDS.goal : KINDS.pay);
 const pick = (source, fields) => Object.fromEntries(fields.map((name) => [name, source[name]]));
 
+/** A history entry applies to the periods that end on or before its `until`. */
 export function termsFor(settings, period) {
   const inForce = ({ history, fields }) =>
     pick(settings[history].find(({ until }) => period.end <= until) ?? settings, fields);
@@ -31,7 +33,7 @@ export function reachesOfChange({ settings, shifts }, changes, period) {
 
   const last = settings[history].at(-1);
   if (last) {
-    const since = plusDays(last.until, 1);
+    const since = periodOf(plusDays(last.until, 1), settings.periodStartDay).start;
     return {
       since,
       reaches: ['fromNow', ...(since < period.start ? ['sinceLastChange'] : []), 'all'],
@@ -44,14 +46,19 @@ export function reachesOfChange({ settings, shifts }, changes, period) {
   return { reaches: wasUsed ? ['fromNow', 'all'] : ['all'] };
 }
 
-/** The settings to store for a change of terms with that reach. */
-export function changedTerms(settings, changes, reach, period) {
+/**
+ * The settings to store for `changes` made on `today` with that `reach`. `until` is the day before
+ * `today`, not a period end, so that it stays correct when `periodStartDay` changes.
+ */
+export function changedTerms(settings, changes, reach, today) {
   const { history, fields } = kindOf(changes);
   if (reach === 'all') return { ...changes, [history]: [] };
 
-  const until = plusDays(period.start, -1);
-  const isKept = reach === 'sinceLastChange' || settings[history].at(-1)?.until >= until;
-  return isKept
+  const until = plusDays(today, -1);
+  const previousPeriodEnd = plusDays(periodOf(today, settings.periodStartDay).start, -1);
+  const isHistoryUnchanged =
+    reach === 'sinceLastChange' || settings[history].at(-1)?.until >= previousPeriodEnd;
+  return isHistoryUnchanged
     ? changes
     : { ...changes, [history]: [...settings[history], { until, ...pick(settings, fields) }] };
 }

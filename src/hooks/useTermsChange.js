@@ -13,7 +13,8 @@ export function useTermsChange() {
   const { t, format } = useWording();
   const dialogs = useDialogs();
   const { attempt } = useAttempt();
-  const period = periodOf(useToday(), book.settings.periodStartDay);
+  const today = useToday();
+  const period = periodOf(today, book.settings.periodStartDay);
 
   const askReach = ({ reaches, since }) =>
     dialogs.ask({
@@ -32,6 +33,6 @@ export function useTermsChange() {
   return async (changes) => {
     const options = reachesOfChange(book, changes, period);
     const reach = options.reaches.length > 1 ? await askReach(options) : options.reaches[0];
-    return Boolean(reach) && attempt(() => actions.changeTerms(changes, reach, period));
+    return Boolean(reach) && attempt(() => actions.changeTerms(changes, reach, today));
   };
 }

@@ -162,8 +162,8 @@ export function createLogbook({ storage, preferences, notify }) {
     changeSettings: (changes) => change((book) => withSettings(book, changes)),
     toggleTracked: (name) =>
       change((book) => withSettings(book, { tracked: toggled(book.settings.tracked, name) })),
-    changeTerms: (changes, reach, period) =>
-      change((book) => withSettings(book, changedTerms(book.settings, changes, reach, period))),
+    changeTerms: (changes, reach, today) =>
+      change((book) => withSettings(book, changedTerms(book.settings, changes, reach, today))),
     switchCurrency: (currency, onProgress) =>
       changeWhole((book) => withCurrency(book, currency), onProgress),
     recordBackup: () => change((book) => withSettings(book, { lastBackupAt: instant() })),

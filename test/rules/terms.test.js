@@ -15,7 +15,7 @@ const book = aBook({
   shifts: PERIODS.map(({ end }) => aShift(end, 1000)),
 });
 const changed = (before, changes, reach, period) =>
-  withSettings(before, changedTerms(before.settings, changes, reach, period));
+  withSettings(before, changedTerms(before.settings, changes, reach, period.end));
 const pays = (after) =>
   PERIODS.map((period) => periodFigures(after, period, MARCH.end).working?.pay);
 const raised = changed(book, { commissionRate: 60 }, 'fromNow', FEBRUARY);
@@ -38,6 +38,23 @@ test.each([
   ['all', MARCH, [700, 700, 700]],
 ])('a mistyped rate is put right with the reach %s', (reach, period, expected) =>
   expect(pays(changed(raised, { commissionRate: 70 }, reach, period))).toEqual(expected),
+);
+
+test.each([
+  [1, 16, { start: '2027-02-16', end: '2027-03-15' }, 50],
+  [1, 16, { start: '2027-03-16', end: '2027-04-15' }, 60],
+  [16, 1, FEBRUARY, 50],
+  [16, 1, MARCH, 60],
+])(
+  'after a raise on March 20 and a start day change from %i to %i, %j pays %i%%',
+  (oldStartDay, newStartDay, period, expectedRate) => {
+    const before = withSettings(book, { periodStartDay: oldStartDay });
+    const { settings } = withSettings(before, {
+      ...changedTerms(before.settings, { commissionRate: 60 }, 'fromNow', '2027-03-20'),
+      periodStartDay: newStartDay,
+    });
+    expect(termsFor(settings, period).commissionRate).toBe(expectedRate);
+  },
 );
 
 test('goals and pay each keep their own history', () => {

@@ -154,8 +154,8 @@ describe('trying again', () => {
     const app = await launchLacking(['settings']);
     const period = { start: '2027-03-01' };
     await app.logbook.changeSettings({ language: 'de', goalPerPeriod: 1000, commissionRate: 40 });
-    await app.logbook.changeTerms({ goalPerPeriod: 2000 }, 'fromNow', period);
-    await app.logbook.changeTerms({ commissionRate: 45 }, 'fromNow', period);
+    await app.logbook.changeTerms({ goalPerPeriod: 2000 }, 'fromNow', period.start);
+    await app.logbook.changeTerms({ commissionRate: 45 }, 'fromNow', period.start);
     await app.logbook.retryDamaged();
 
     const { settings } = aFullBook();
