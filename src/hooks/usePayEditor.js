@@ -1,7 +1,13 @@
 import { useRef, useState } from 'react';
 import { useLogbook } from '../contexts/LogbookContext';
 import { useWording } from '../contexts/WordingContext';
-import { PAY_TEMPLATES, payAsTyped, payForm, templateOf } from '../domain/entry/payForm';
+import {
+  copyTemplateValues,
+  PAY_TEMPLATES,
+  payAsTyped,
+  payForm,
+  templateOf,
+} from '../domain/entry/payForm';
 import { typicalPeriod } from '../domain/figures';
 import { useToday } from './useClock';
 import { useEditor } from './useEditor';
@@ -31,26 +37,31 @@ export function usePayEditor() {
     SECTIONS.filter((name) => form.getValues(name).length > 0),
   );
 
-  const leftBehind = useRef({});
+  const inputByTemplate = useRef({});
 
   function chooseTemplate(name) {
-    const typed = form.getValues();
-    leftBehind.current[template] = { values: structuredClone(typed), leads: sections };
-    const { values, leads } = leftBehind.current[name] ?? PAY_TEMPLATES[name];
-    // A rate that the last template filled in says nothing about this one.
-    const wasFilledIn = typed.commissionRate === PAY_TEMPLATES[template].values.commissionRate;
-    form.reset({ ...typed, ...(wasFilledIn && { commissionRate: '' }), ...values });
+    const currentValues = form.getValues();
+    inputByTemplate.current[template] = {
+      values: copyTemplateValues(currentValues),
+      leads: sections,
+    };
+    const { values, leads } = inputByTemplate.current[name] ?? PAY_TEMPLATES[name];
+    // The previous template's default `commissionRate` does not carry over.
+    const hasDefaultRate =
+      currentValues.commissionRate === PAY_TEMPLATES[template].values.commissionRate;
+    form.reset({ ...currentValues, ...(hasDefaultRate && { commissionRate: '' }), ...values });
     setTemplate(name);
     setSections(leads);
   }
 
+  // `commissionRate` is cleared too: without its rule, a template's 0 or 100 gives the wrong pay.
   const remove = async () =>
     (await confirm({
       title: t('pay.deleteTitle'),
       message: t('pay.deleteMessage'),
       label: t('common.delete'),
       kind: 'danger',
-    })) && changeTerms({ payRule: null });
+    })) && changeTerms({ commissionRate: null, payRule: null });
 
   return {
     form,

@@ -469,7 +469,7 @@ const strings = {
     headline: '{{revenue}} Umsatz ergeben {{pay}} Lohn',
     incomplete: 'Füll die Felder aus, um deinen Lohn zu sehen',
     deleteTitle: 'Dieses Lohnmodell löschen?',
-    deleteMessage: 'Der Lohn ist dann wieder Umsatz mal Provision.',
+    deleteMessage: 'Die Provision wird ebenfalls gelöscht. Ohne sie wird kein Lohn geschätzt.',
   },
   working: {
     title: 'So ergibt sich der Lohn',

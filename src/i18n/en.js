@@ -461,7 +461,7 @@ const strings = {
     headline: '{{revenue}} of revenue pays {{pay}}',
     incomplete: 'Fill in the fields to see your pay',
     deleteTitle: 'Delete these pay rules?',
-    deleteMessage: 'Pay goes back to revenue times the commission rate.',
+    deleteMessage: 'The commission rate is cleared too. Set it again to see estimated pay.',
   },
   working: {
     title: 'How pay is worked out',

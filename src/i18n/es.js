@@ -472,7 +472,7 @@ const strings = {
     headline: 'Si recaudas {{revenue}}, cobras {{pay}}',
     incomplete: 'Completa los campos para ver tu sueldo',
     deleteTitle: '¿Eliminar este tipo de sueldo?',
-    deleteMessage: 'El sueldo vuelve a ser la recaudación multiplicada por la comisión.',
+    deleteMessage: 'También se borra la comisión. Sin ella no se estima el sueldo.',
   },
   working: {
     title: 'Cálculo del sueldo',

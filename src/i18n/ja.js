@@ -451,7 +451,7 @@ const strings = {
     headline: '営収{{revenue}}なら給与{{pay}}',
     incomplete: '入力すると給与を表示します',
     deleteTitle: '給与体系を削除しますか？',
-    deleteMessage: '給与は「営収×歩率」の計算に戻ります。',
+    deleteMessage: '歩率も未設定に戻ります。給与の見込みを見るには、歩率を設定し直してください。',
   },
   working: {
     title: '給与の計算',

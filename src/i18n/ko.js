@@ -452,7 +452,7 @@ const strings = {
     headline: '운송수입 {{revenue}}일 때 급여 {{pay}}',
     incomplete: '항목을 채우면 급여가 나옵니다',
     deleteTitle: '이 급여 방식을 삭제할까요?',
-    deleteMessage: '급여는 다시 ‘운송수입 × 배분율’로 계산됩니다.',
+    deleteMessage: '배분율도 함께 지워집니다. 예상 급여를 보려면 배분율을 다시 설정하세요.',
   },
   working: {
     title: '급여 계산 내역',

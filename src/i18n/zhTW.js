@@ -451,7 +451,7 @@ const strings = {
     headline: '營收{{revenue}}可領{{pay}}',
     incomplete: '填好欄位就能看到薪資',
     deleteTitle: '要刪除這個計薪方式嗎？',
-    deleteMessage: '薪資會改回以「營收×分成比例」計算。',
+    deleteMessage: '分成比例也會一併清除。若要查看預估薪資，請重新設定。',
   },
   working: {
     title: '薪資計算明細',

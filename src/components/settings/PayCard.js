@@ -75,7 +75,7 @@ export function PayCard({ sheet, onSheet }) {
       {sheet === 'rate' && (
         <FormSheet
           title={t('settings.rate')}
-          schemaOf={rateForm}
+          schemaOf={(rules) => rateForm(rules, payRule)}
           values={{ commissionRate: write.number(commissionRate) }}
           onSave={changeTerms}
           onClose={onClose}

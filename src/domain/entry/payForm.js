@@ -15,7 +15,9 @@ export const goalForm = (rules) =>
     ),
   });
 
-export const rateForm = (rules) => v.object({ commissionRate: rules.percent({ blank: null }) });
+/** `commissionRate` is required with a `payRule`, because null would disable the whole rule. */
+export const rateForm = (rules, payRule) =>
+  v.object({ commissionRate: rules.percent(payRule ? {} : { blank: null }) });
 
 // Number pads have no minus key, so a lease is a choice beside the sum per shift.
 export const PER_SHIFT_KINDS = ['allowance', 'lease'];
@@ -88,6 +90,12 @@ export const PAY_TEMPLATES = {
     values: { ...PLAIN, commissionRate: '100', perShiftKind: 'lease' },
   },
 };
+
+const TEMPLATE_FIELDS = ['commissionRate', ...Object.keys(PLAIN)];
+
+/** Omits the fields that all templates share, such as `taxPercent`. */
+export const copyTemplateValues = (values) =>
+  Object.fromEntries(TEMPLATE_FIELDS.map((name) => [name, structuredClone(values[name])]));
 
 export function templateOf({ perShiftKind, fixed, tiers }) {
   if (perShiftKind === 'lease') return 'lease';
