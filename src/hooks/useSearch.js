@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { useLogbook, useLogbookActions } from '../contexts/LogbookContext';
-import { NO_CRITERIA, searchBook } from '../domain/search/matching';
+import { mergeCriteria, NO_CRITERIA, searchBook } from '../domain/search/matching';
 import { useAttempt } from './useAttempt';
 
 /** The criteria in force and what they find. `request` is a saved search that Home has opened. */
@@ -38,7 +38,7 @@ export function useSearch(request) {
   const changers = useMemo(
     () => ({
       change: (changes) =>
-        setState((last) => ({ ...last, criteria: { ...last.criteria, ...changes } })),
+        setState((last) => ({ ...last, criteria: mergeCriteria(last.criteria, changes) })),
       narrow: (kind) => setState((last) => ({ ...last, kind })),
       run: ({ id, criteria }) => navigation.setParams({ request: { id, criteria } }),
     }),

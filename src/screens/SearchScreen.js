@@ -1,5 +1,5 @@
-import { memo, useState } from 'react';
-import { View } from 'react-native';
+import { memo, useCallback, useState } from 'react';
+import { Keyboard, View } from 'react-native';
 import { Button, IconButton } from '../components/Button';
 import { Card } from '../components/Card';
 import { Choices } from '../components/Chip';
@@ -50,6 +50,11 @@ export function SearchScreen({ route }) {
       shifts: found.shifts.length,
       trips: found.all.length - found.shifts.length,
     });
+  const openSheet = useCallback((name) => {
+    // On a phone, the covered search bar would keep the focus and the keyboard.
+    Keyboard.dismiss();
+    setSheet(name);
+  }, []);
   const closeSheet = () => setSheet(null);
 
   function runSaved(search) {
@@ -64,7 +69,7 @@ export function SearchScreen({ route }) {
         <Card title={t('search.history')}>
           <History limit={HISTORY_IN_VIEW} onRun={run} />
           {history.newestFirst.length > HISTORY_IN_VIEW && (
-            <Button label={t('common.showAll')} onPress={() => setSheet('history')} />
+            <Button label={t('common.showAll')} onPress={() => openSheet('history')} />
           )}
         </Card>
       )}
@@ -96,15 +101,15 @@ export function SearchScreen({ route }) {
         <IconButton
           icon="history"
           label={t('search.history')}
-          onPress={() => setSheet('history')}
+          onPress={() => openSheet('history')}
         />
       }
-      footer={<ResultTools results={results} canSave={isFiltered} onOpenSheet={setSheet} />}
+      footer={<ResultTools results={results} canSave={isFiltered} onOpenSheet={openSheet} />}
     >
       <SearchControls
         criteria={criteria}
         onChange={change}
-        onOpenFilters={() => setSheet('filters')}
+        onOpenFilters={() => openSheet('filters')}
       />
       <Results
         results={results}

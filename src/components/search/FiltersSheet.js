@@ -16,20 +16,28 @@ import { fareSourceOptions } from '../options';
 import { Sheet } from '../Sheet';
 import { Hint } from '../Text';
 
+// Maps a changed field to the field that displays its range error. `amountMax` validates on blur
+// instead, because it is below `amountMin` while its first digits are typed.
+const RANGE_ERROR_FIELDS = { amountMin: 'amountMax', dateFrom: 'dateTo', dateTo: 'dateTo' };
+
 /** Filters apply as they are typed, whenever they all make sense. */
 export function FiltersSheet({ criteria, countLabel, onChange, onClose }) {
   const rules = useFieldRules();
   const { t, write } = useWording();
   const form = useEntryForm(filtersForm, filtersAsTyped(criteria, write));
 
-  const apply = useEffectEvent((values) => {
+  const applyChange = useEffectEvent(({ name, values }) => {
     const filters = valueSoFar(filtersForm(rules), values);
-    if (!filters) return;
-    form.clearErrors();
-    onChange(filters);
+    if (filters) {
+      form.clearErrors();
+      onChange(filters);
+    } else if (name in RANGE_ERROR_FIELDS) {
+      form.trigger(RANGE_ERROR_FIELDS[name]);
+    }
   });
   useEffect(
-    () => form.subscribe({ formState: { values: true }, callback: ({ values }) => apply(values) }),
+    () =>
+      form.subscribe({ formState: { values: true }, callback: (change) => applyChange(change) }),
     [form],
   );
 

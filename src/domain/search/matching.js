@@ -11,6 +11,12 @@ export const hasCriteria = ({ text, weekdays, wholePlace: _refinement, ...others
   weekdays.length > 0 ||
   Object.values(others).some((value) => value !== null);
 
+/** `wholePlace` is dropped once `pickupPlace` differs, so retyping that name matches substrings. */
+export function mergeCriteria(criteria, changes) {
+  const { wholePlace, ...merged } = { ...criteria, ...changes };
+  return wholePlace && wholePlace === merged.pickupPlace ? { ...merged, wholePlace } : merged;
+}
+
 // A word never holds a line break, so it cannot match across two texts.
 const searchText = (texts) => texts.map(foldStored).join('\n');
 
