@@ -14,11 +14,15 @@ function expectedTakings(book, { openWorkdays }, today) {
   const history = endedShiftsIn(book, { start: plusDays(today, -HISTORY_DAYS), end: today });
   if (!history.length || !openWorkdays.length) return null;
 
-  const byWeekday = groupInto(history, (shift) => weekdayOf(shift.date));
+  const dayTotals = [...groupInto(history, (shift) => shift.date)].map(([date, shifts]) => ({
+    date,
+    revenue: sumOf(shifts, 'revenue'),
+  }));
+  const byWeekday = groupInto(dayTotals, (day) => weekdayOf(day.date));
   return new Map(
     openWorkdays.map((date) => {
-      const alike = byWeekday.get(weekdayOf(date)) ?? NONE;
-      const sample = alike.length >= FEWEST_FOR_WEEKDAY ? alike : history;
+      const weekdayTotals = byWeekday.get(weekdayOf(date)) ?? NONE;
+      const sample = weekdayTotals.length >= FEWEST_FOR_WEEKDAY ? weekdayTotals : dayTotals;
       return [date, Big(sumOf(sample, 'revenue')).div(sample.length)];
     }),
   );

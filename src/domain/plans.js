@@ -1,3 +1,4 @@
+import { recordsOn } from './book/lookups';
 import { latestDate } from './dates';
 import { cacheByIdentity } from './caches';
 import { compareText } from './lists';
@@ -30,5 +31,7 @@ export function withMarks(book, marks) {
 /** Painting a day with the mark that it already has clears it. */
 export function withDayPainted(book, date, mark, today) {
   if (date > latestDate(today)) throw new Refusal('tooFarAhead');
+  // The cell of a `date` with a shift does not display its mark, so a change would be invisible.
+  if (recordsOn(book.shifts, date).length > 0) return book;
   return withMarks(book, { [date]: markOn(book, date) === mark ? null : mark });
 }

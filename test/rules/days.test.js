@@ -75,6 +75,14 @@ describe('painting a day', () => {
     expect(paint(resting, 'rest').dayPlans).toEqual([]);
   });
 
+  test('does not change the plan of a day with a shift', () => {
+    const book = aBook({
+      shifts: [aShift(TODAY, 0, { running: true })],
+      dayPlans: workdays(TODAY),
+    });
+    expect(paint(book, 'work').dayPlans).toEqual(workdays(TODAY));
+  });
+
   test('reaches one year ahead', () => {
     expect(paint(aBook(), 'work', '2028-03-20').dayPlans).toEqual(workdays('2028-03-20'));
     expect(() => paint(aBook(), 'work', '2028-03-21')).toThrow('tooFarAhead');

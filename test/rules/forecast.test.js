@@ -67,6 +67,11 @@ describe('the forecast', () => {
     expect(withFriday('2026-09-25')).toBe(80_000 + 50_000 + 60_000);
   });
 
+  test('averages day totals when a day has several shifts', () => {
+    const history = [aShift('2027-03-02', 20_000), aShift('2027-03-02', 20_000)];
+    expect(forecast({ shifts: history, dayPlans: workdays('2027-03-22') }).total).toBe(40_000);
+  });
+
   test('is rounded once', () => {
     const history = [aShift('2027-03-02', 100), aShift('2027-03-03', 101)];
     expect(forecast({ shifts: history }).total).toBe(201);
