@@ -7,6 +7,7 @@ import { useAttempt } from '../hooks/useAttempt';
 import { useToday } from '../hooks/useClock';
 import { useMonthsLoaded } from '../hooks/useMonthsLoaded';
 import { useOpenEditor } from '../hooks/useOpenEditor';
+import { useShiftEnding } from '../hooks/useShiftEnding';
 import { Button } from './Button';
 import { Choices } from './Chip';
 import { DayExpenses } from './DayExpenses';
@@ -23,6 +24,7 @@ export function DaySheet({ date, onClose }) {
   const { t, format } = useWording();
   const { attempt } = useAttempt();
   const open = useOpenEditor();
+  const endShift = useShiftEnding();
   const isLoaded = useMonthsLoaded({ start: date, end: date });
   const isTooFarAhead = date > latestDate(useToday());
   const mark = markOn(book, date);
@@ -51,7 +53,11 @@ export function DaySheet({ date, onClose }) {
     >
       {!isLoaded && <StillLoading />}
       {recordsOn(book.shifts, date).map((shift) => (
-        <ShiftRow key={shift.id} shift={shift} onOpen={leaveFor(open.shift)} />
+        <ShiftRow
+          key={shift.id}
+          shift={shift}
+          onOpen={leaveFor(shift.running ? endShift : open.shift)}
+        />
       ))}
       {isTooFarAhead ? (
         <Text>{t('fieldError.tooFarAhead')}</Text>

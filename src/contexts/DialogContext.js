@@ -16,6 +16,7 @@ const inPlaceOf = (last, { message, onUndo, displaced = last?.onUndo && last }) 
 export function DialogProvider({ children }) {
   const [questions, setQuestions] = useState([]);
   const [toast, setToast] = useState(null);
+  const [toastPosition, setToastPosition] = useState('bottom');
   const [progress, setProgress] = useState(null);
 
   const dialogs = useMemo(
@@ -41,6 +42,9 @@ export function DialogProvider({ children }) {
       /** Shows { message, onUndo(displaced) }, or with null takes the message down. */
       toast: (next) => setToast((last) => next && inPlaceOf(last, next)),
 
+      /** Takes 'top' or 'bottom'. */
+      setToastPosition,
+
       /** Blocks the screen while `job(onProgress)` runs. */
       async during(title, job) {
         setProgress({ title, percent: 0 });
@@ -57,8 +61,8 @@ export function DialogProvider({ children }) {
     [],
   );
   const shown = useMemo(
-    () => ({ question: questions[0], toast, progress }),
-    [questions, toast, progress],
+    () => ({ question: questions[0], toast, toastPosition, progress }),
+    [questions, toast, toastPosition, progress],
   );
 
   return (

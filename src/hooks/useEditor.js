@@ -19,14 +19,14 @@ export function useEditor(schemaOf, initialValues, unsavedTrips = NONE) {
   const rules = useFieldRules();
   const oneAtATime = useOneAtATime();
 
-  const [untouched] = useState(initialValues);
-  const form = useEntryForm(schemaOf, draft?.values ?? untouched);
+  const [defaultValues, setDefaultValues] = useState(initialValues);
+  const form = useEntryForm(schemaOf, draft?.values ?? defaultValues);
   const isFinished = useRef(false);
 
   const unsavedInput = useEffectEvent(() => {
     const values = form.getValues();
-    const isChanged = Object.keys(untouched).some(
-      (field) => JSON.stringify(values[field]) !== JSON.stringify(untouched[field]),
+    const isChanged = Object.keys(defaultValues).some(
+      (field) => JSON.stringify(values[field]) !== JSON.stringify(defaultValues[field]),
     );
     return !isFinished.current && (isChanged || unsavedTrips.length)
       ? { values, unsavedTrips }
@@ -39,7 +39,7 @@ export function useEditor(schemaOf, initialValues, unsavedTrips = NONE) {
   useEffect(() => {
     keepDraft();
     return form.subscribe({ formState: { values: true }, callback: () => keepDraft() });
-  }, [form, unsavedTrips]);
+  }, [form, unsavedTrips, defaultValues]);
 
   const beforeLeaving = useEffectEvent(async (event) => {
     if (unsavedInput()) {
@@ -71,5 +71,12 @@ export function useEditor(schemaOf, initialValues, unsavedTrips = NONE) {
     return values ? finish(values) : form.handleSubmit(finish)();
   }
 
-  return { form, submit, finishWith };
+  /** Changes a field's default, and its value too unless the driver has edited it. */
+  function setDefaultValue(field, value) {
+    if (value === defaultValues[field]) return;
+    if (form.getValues(field) === defaultValues[field]) form.setValue(field, value);
+    setDefaultValues((previous) => ({ ...previous, [field]: value }));
+  }
+
+  return { form, submit, finishWith, setDefaultValue };
 }

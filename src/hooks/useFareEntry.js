@@ -42,7 +42,7 @@ export function useFareEntry(shiftId) {
   // stays on the display until it is stored.
   const add = useCallback(async () => {
     const entered = latest.current;
-    if (!entered.digits) return false;
+    if (Number(entered.digits) === 0) return false;
     latest.current = BLANK;
 
     const isStored = await attempt(() =>

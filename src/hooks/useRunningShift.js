@@ -50,10 +50,11 @@ export function useRunningShift(shift) {
     [lastDropoff, bestPlaces, history],
   );
 
-  // Only the newest can be undone, so that a double tap cannot take two fares.
-  const [leftByUndo, setLeftByUndo] = useState(null);
+  // The trip that an undo leaves newest is protected, so that a double tap removes one fare.
+  const [protectedTripId, setProtectedTripId] = useState(null);
+  const canUndo = trips.length > 0 && trips.at(-1).id !== protectedTripId;
   async function undoNewest() {
-    setLeftByUndo(trips.length - 1);
+    setProtectedTripId(trips.at(-2)?.id);
     await attemptUndoable(() => actions.removeTrip(trips.at(-1)), t('trip.deleted'));
   }
 
@@ -62,7 +63,7 @@ export function useRunningShift(shift) {
     trips,
     bestPlaces,
     likelyPlaces,
-    undoNewest: trips.length === leftByUndo ? undefined : () => oneAtATime(undoNewest),
+    undoNewest: canUndo ? () => oneAtATime(undoNewest) : undefined,
     discard: () => removeShift(shift, trips.length),
   };
 }

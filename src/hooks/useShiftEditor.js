@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useLogbook, useLogbookActions } from '../contexts/LogbookContext';
 import { useWording } from '../contexts/WordingContext';
 import { takesDayOff } from '../domain/book/edits';
@@ -9,15 +9,6 @@ import { useAttempt } from './useAttempt';
 import { useEditor } from './useEditor';
 import { useShiftRemoval } from './useShiftRemoval';
 import { useShiftTrips } from './useShiftTrips';
-
-/** Keeps a field in step with what is proposed for it, until the driver types something else. */
-function useProposal({ getValues, setValue }, name, proposed) {
-  const last = useRef(proposed);
-  useEffect(() => {
-    if (proposed !== last.current && getValues(name) === last.current) setValue(name, proposed);
-    last.current = proposed;
-  }, [getValues, setValue, name, proposed]);
-}
 
 export function useShiftEditor({ id, date }) {
   const { book } = useLogbook();
@@ -34,13 +25,16 @@ export function useShiftEditor({ id, date }) {
   const shown = stored?.running ? proposedEnding(stored, trips, openedAt) : (stored ?? { date });
   const offered = shiftAsTyped(shown, write);
 
-  const { form, submit, finishWith } = useEditor(
+  const { form, submit, finishWith, setDefaultValue } = useEditor(
     (rules) => shiftForm(rules, { tracked, needsEndTime }),
     offered,
     drafted,
   );
-  useProposal(form, 'revenue', offered.revenue);
-  useProposal(form, 'dispatchCount', offered.dispatchCount);
+  // A running shift's proposed totals follow its trips.
+  useEffect(() => {
+    setDefaultValue('revenue', offered.revenue);
+    setDefaultValue('dispatchCount', offered.dispatchCount);
+  }, [setDefaultValue, offered.revenue, offered.dispatchCount]);
 
   const agreesToWork = (shift) =>
     confirm({

@@ -1,16 +1,17 @@
-import { useRef } from 'react';
 import { useDialogs } from '../contexts/DialogContext';
+import { useFareEntryRef } from '../contexts/FareEntryRefContext';
 import { useWording } from '../contexts/WordingContext';
 import { useOpenEditor } from './useOpenEditor';
 
-/** "End shift". It first asks about a fare that is still on the keypad, which `keypadRef` holds. */
-export function useShiftEnding(shift) {
+/** Returns `endShift(shift)`, which confirms a pending keypad fare and then opens the editor. */
+export function useShiftEnding() {
   const dialogs = useDialogs();
   const { t, format } = useWording();
   const open = useOpenEditor();
-  const keypadRef = useRef(null);
+  const fareEntryRef = useFareEntryRef();
 
-  async function settle({ fare, add, clear }) {
+  /** Resolves to false if the dialog is dismissed or the fare cannot be stored. */
+  async function confirmPendingFare({ fare, add, clear }) {
     const choice = await dialogs.ask({
       title: t('running.addFirst', { amount: format.money(fare) }),
       choices: [
@@ -23,8 +24,8 @@ export function useShiftEnding(shift) {
     return Boolean(choice);
   }
 
-  async function end() {
-    if (!keypadRef.current.fare || (await settle(keypadRef.current))) open.shift(shift);
-  }
-  return { keypadRef, end };
+  return async function endShift(shift) {
+    const entry = fareEntryRef.current;
+    if (!entry?.fare || (await confirmPendingFare(entry))) open.shift(shift);
+  };
 }

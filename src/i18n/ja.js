@@ -120,7 +120,7 @@ const strings = {
     start: '出庫する',
     end: '帰庫する',
     addFare: '運賃追加',
-    added: '{{amount}}を追加済み',
+    added: '{{amount}} 追加済',
     addFirst: '入力中の{{amount}}を追加しますか？',
     erase: '1桁消す',
     decimalPoint: '小数点',

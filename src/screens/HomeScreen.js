@@ -37,7 +37,7 @@ const HomeContent = memo(function HomeContent({
 }) {
   const { t } = useWording();
   const open = useOpenEditor();
-  const { keypadRef, end } = useShiftEnding(running);
+  const endShift = useShiftEnding();
   // After midnight on the cutoff, a running shift's forecast is still for the period before.
   const forecastsLastPeriod = forecast && forecast.end !== figures.period.end;
 
@@ -46,7 +46,7 @@ const HomeContent = memo(function HomeContent({
   const runningActions = (
     <ButtonRow>
       <Button kind="outlined" grows label={t('shift.new')} onPress={newShift} />
-      <Button kind="filled" grows label={t('running.end')} onPress={end} />
+      <Button kind="filled" grows label={t('running.end')} onPress={() => endShift(running)} />
     </ButtonRow>
   );
 
@@ -59,9 +59,7 @@ const HomeContent = memo(function HomeContent({
       title={running ? undefined : t('app.name')}
       footer={running ? runningActions : <HomeActions onNewShift={newShift} />}
     >
-      {running && (
-        <RunningShift shift={running} target={target} keypadRef={keypadRef} onEnd={end} />
-      )}
+      {running && <RunningShift shift={running} target={target} />}
       {forecastsLastPeriod && <Forecast {...forecast} />}
       <DamageNotice />
       {!running && recent.length === 0 && (

@@ -1,9 +1,9 @@
 import { v4 as newId } from 'uuid';
 import {
+  mergeShiftInto,
   withExpense,
   withLoggedShift,
   withoutExpense,
-  withoutIdleShift,
   withoutShift,
   withoutTrip,
   withSettings,
@@ -60,9 +60,17 @@ export function createLogbook({ storage, preferences, notify }) {
 
   const { change, changeWhole } = store;
 
+  /** Only one shift may run, so a restored running shift takes over one that was started since. */
   function putBack(held) {
-    const wasRunning = held.some(({ value }) => value.some((record) => record.running));
-    return changeWhole((book) => reinstate(wasRunning ? withoutIdleShift(book) : book, held));
+    const restoredShift = held.flatMap(({ value }) => value).find((record) => record.running);
+    return changeWhole((book) => {
+      const restoredBook = reinstate(book, held);
+      const currentShift = runningShiftOf(book);
+      const hasConflict = restoredShift && currentShift && currentShift.id !== restoredShift.id;
+      return hasConflict
+        ? mergeShiftInto(restoredBook, currentShift, restoredShift.id)
+        : restoredBook;
+    });
   }
 
   /**

@@ -6,12 +6,12 @@ import { Toast } from './Toast';
 
 /** Draws toasts and dialogs above the app and its sheets. */
 export function DialogHost({ children }) {
-  const { question, toast, progress } = useShownDialogs();
+  const { question, toast, toastPosition, progress } = useShownDialogs();
   return (
     <>
       <Covered isCovered={Boolean(question || progress)}>
         {children}
-        {toast && <Toast key={toast.serial} {...toast} />}
+        {toast && <Toast key={toast.serial} {...toast} position={toastPosition} />}
       </Covered>
       {progress && <ProgressDialog {...progress} />}
       {question && <QuestionDialog {...question} />}

@@ -3,9 +3,7 @@ import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, TOUCH_TARGET } from '../../constants/theme';
 import { useDialogs } from '../../contexts/DialogContext';
-import { useLogbook } from '../../contexts/LogbookContext';
 import { useWording } from '../../contexts/WordingContext';
-import { runningShiftOf } from '../../domain/book/lookups';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Icon } from '../Icon';
 
@@ -15,12 +13,10 @@ const CLEARANCE = 156;
 
 const drawCloseIcon = () => <Icon name="close" tone="inverseOnSurface" />;
 
-export function Toast({ message, onUndo }) {
+export function Toast({ message, onUndo, position }) {
   const { t } = useWording();
   const dialogs = useDialogs();
   const insets = useSafeAreaInsets();
-  // On a small phone the keypad fills the lower screen, so the toast goes just under the header.
-  const isOnShift = runningShiftOf(useLogbook().book);
   const dismiss = () => dialogs.toast(null);
   useAnnouncement(message);
 
@@ -33,10 +29,7 @@ export function Toast({ message, onUndo }) {
       onIconPress={dismiss}
       iconAccessibilityLabel={t('common.dismiss')}
       action={onUndo && { label: t('common.undo'), onPress: onUndo, contentStyle: styles.undo }}
-      wrapperStyle={[
-        styles.wrapper,
-        isOnShift && { top: insets.top + TOUCH_TARGET, bottom: 'auto' },
-      ]}
+      wrapperStyle={[styles.wrapper, position === 'top' && { top: insets.top, bottom: 'auto' }]}
     >
       {message}
     </Snackbar>

@@ -2,10 +2,12 @@ import { memo, useImperativeHandle } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GAP, RADIUS, TOUCH_TARGET } from '../../constants/theme';
+import { GAP, GRID_TEXT_GROWTH, RADIUS, TOUCH_TARGET } from '../../constants/theme';
+import { useFareEntryRef } from '../../contexts/FareEntryRefContext';
 import { useWording } from '../../contexts/WordingContext';
 import { timeBefore } from '../../domain/runningShift';
 import { useFareEntry } from '../../hooks/useFareEntry';
+import { useTopToasts } from '../../hooks/useTopToasts';
 import { IconButton } from '../Button';
 import { Choices } from '../Chip';
 import { Figure } from '../Figure';
@@ -67,14 +69,16 @@ const PickupClock = memo(function PickupClock({ time, isSetBack, onStepBack, onR
   );
 });
 
-export function FareEntry({ ref, shiftId, now, places, lastFare }) {
+export function FareEntry({ shiftId, now, places, lastFare }) {
   const { paint } = useTheme();
   const { t, format } = useWording();
   const insets = useSafeAreaInsets();
   const { height, fontScale } = useWindowDimensions();
   const isRoomy = height - insets.top - insets.bottom >= ROOMY_HEIGHT * Math.sqrt(fontScale);
   const entry = useFareEntry(shiftId);
-  useImperativeHandle(ref, () => entry);
+  useImperativeHandle(useFareEntryRef(), () => entry);
+  // At the bottom, a toast would cover the keys on a small phone.
+  useTopToasts();
   const showsLast = !entry.digits && lastFare !== undefined;
   const time = format.time(timeBefore(now, entry.minutesBack));
 
@@ -102,7 +106,8 @@ export function FareEntry({ ref, shiftId, now, places, lastFare }) {
           tone={showsLast ? 'secondary' : 'onSurface'}
           role="status"
           isLive
-          style={[layout.pushRight, layout.shrink]}
+          maxFontSizeMultiplier={showsLast ? GRID_TEXT_GROWTH : undefined}
+          style={showsLast ? styles.confirmation : [layout.pushRight, layout.shrink]}
         >
           {showsLast
             ? t('running.added', { amount: format.money(lastFare) })
@@ -130,4 +135,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     borderWidth: 1,
   },
+  // Two lines fit in TOUCH_TARGET. A taller row would move the keys on the next touch-down.
+  confirmation: { flex: 1, lineHeight: 20, textAlign: 'right' },
 });

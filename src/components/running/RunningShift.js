@@ -3,6 +3,7 @@ import { GAP } from '../../constants/theme';
 import { useWording } from '../../contexts/WordingContext';
 import { isForgotten } from '../../domain/runningShift';
 import { useRunningShift } from '../../hooks/useRunningShift';
+import { useShiftEnding } from '../../hooks/useShiftEnding';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { SafetyReminder } from '../Safety';
@@ -13,29 +14,38 @@ import { LastTrips } from './LastTrips';
 import { ShiftProgress } from './ShiftProgress';
 
 /** What Home leads with between "Start shift" and "End shift". */
-export function RunningShift({ shift, target, keypadRef, onEnd }) {
+export function RunningShift({ shift, target }) {
   const { t, currency } = useWording();
   const { now, trips, bestPlaces, likelyPlaces, undoNewest, discard } = useRunningShift(shift);
+  const endShift = useShiftEnding();
+  // After 24 hours, a new fare would be booked to the wrong date.
+  const acceptsFares = !isForgotten(shift, now);
 
   return (
     <>
-      {isForgotten(shift, now) && (
+      {!acceptsFares && (
         <ForgottenNotice shift={shift}>
-          <Button kind="filled" grows label={t('running.enterEndTime')} onPress={onEnd} />
+          <Button
+            kind="filled"
+            grows
+            label={t('running.enterEndTime')}
+            onPress={() => endShift(shift)}
+          />
         </ForgottenNotice>
       )}
       <Card aria-label={t('mark.running')} style={styles.card}>
         <SafetyReminder />
         <ShiftProgress shift={shift} trips={trips} target={target} now={now} />
         {/* Digits keyed in for one currency may not fit the next. */}
-        <FareEntry
-          key={currency}
-          ref={keypadRef}
-          lastFare={undoNewest && trips.at(-1)?.fare}
-          shiftId={shift.id}
-          now={now}
-          places={likelyPlaces}
-        />
+        {acceptsFares && (
+          <FareEntry
+            key={currency}
+            lastFare={undoNewest && trips.at(-1).fare}
+            shiftId={shift.id}
+            now={now}
+            places={likelyPlaces}
+          />
+        )}
       </Card>
       {trips.length > 0 && <LastTrips shift={shift} trips={trips} onUndo={undoNewest} />}
       {bestPlaces.length > 0 && <AroundNow places={bestPlaces} />}

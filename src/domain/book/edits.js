@@ -5,7 +5,7 @@ import { groupInto, NONE, upsert } from '../lists';
 import { markOn, withMarks } from '../plans';
 import { Refusal } from '../Refusal';
 import { COLLECTION_SHAPES, settingsShape } from '../shapes';
-import { findById, getTripsByShiftId, runningShiftOf, tripsOf } from './lookups';
+import { findById, getTripsByShiftId, tripsOf } from './lookups';
 
 function changeMonth(book, collection, month, change) {
   const { [month]: before = NONE, ...others } = book[collection];
@@ -94,8 +94,11 @@ export const withSettings = (book, changes) => ({
   settings: v.parse(settingsShape, { ...book.settings, ...changes }),
 });
 
-/** A running shift with no trips holds nothing, so it gives way to one that is being put back. */
-export function withoutIdleShift(book) {
-  const running = runningShiftOf(book);
-  return running && !tripsOf(book, running).length ? withoutShift(book, running.id) : book;
+/** Removes `sourceShift`, and appends its trips to the shift with the id `targetShiftId`. */
+export function mergeShiftInto(book, sourceShift, targetShiftId) {
+  const movedTrips = tripsOf(book, sourceShift).map((trip) => ({
+    ...trip,
+    shiftId: targetShiftId,
+  }));
+  return withTrips(withoutShift(book, sourceShift.id), movedTrips);
 }

@@ -1,0 +1,23 @@
+import { aBook } from '../support/records';
+import { expect, test } from './support/fixtures';
+
+test.use({ viewport: { width: 320, height: 568 } });
+
+test('a toast covers neither the fare display nor the keys', async ({ driver }) => {
+  await driver.launch({ book: aBook() });
+  await driver.tap('Start shift', '4', '00', 'Add fare', 'Undo last fare');
+  await driver.see('Trip deleted');
+  await driver.text('Use only when safely parked').scrollIntoViewIfNeeded();
+  const undoBox = await driver.find('button', 'Undo').boundingBox();
+  const displayBox = await driver.find('button', '5 minutes earlier').boundingBox();
+  expect(undoBox.y + undoBox.height).toBeLessThan(displayBox.y);
+});
+
+test('a long confirmation does not move the keys', async ({ driver }) => {
+  await driver.launch({ book: aBook() });
+  await driver.tap('Start shift');
+  const expectedBox = await driver.find('button', '1').boundingBox();
+  await driver.tap('1', '2', '4', '0', '00', 'Add fare');
+  await driver.see('¥124,000 added');
+  expect(await driver.find('button', '1').boundingBox()).toEqual(expectedBox);
+});
