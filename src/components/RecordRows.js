@@ -39,7 +39,7 @@ export const TripRow = memo(function TripRow({ shift, trip, isNextDay, isDated, 
   );
 });
 
-export function ExpenseRow({ expense, onOpen }) {
+export function ExpenseRow({ expense, isDated, onOpen }) {
   const { t, format } = useWording();
   return (
     <Row
@@ -47,6 +47,7 @@ export function ExpenseRow({ expense, onOpen }) {
       iconTone="tertiary"
       title={t(`category.${expense.category}`)}
       amount={format.money(expense.amount)}
+      description={isDated && format.date(expense.date, 'full')}
       note={expense.note}
       onPress={() => onOpen(expense)}
     />

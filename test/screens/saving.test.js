@@ -42,6 +42,15 @@ test('a field error is shown and announced, and nothing is stored', async () => 
   expect((await storedBook(storage)).shifts).toEqual({});
 });
 
+test('an expense stays listed, with its date, when the date of its shift changes', async () => {
+  await launch(aBook({ settings: { tracked: ['expenses'] } }));
+  await tap('New shift', 'Add expense');
+  await type('Amount', '4000');
+  await tap('Save', 'Yesterday');
+  expect(shown('¥4,000')).toBeOnTheScreen();
+  expect(shown('Sat, Mar 20, 2027')).toBeOnTheScreen();
+});
+
 describe('after a failed write', () => {
   test('the shift editor keeps its fields and unsaved trips', async () => {
     const storage = await launch(aBook());
