@@ -14,19 +14,23 @@ const LARGEST_FIRST = [
 const CHARACTER_EMS = 0.58;
 const LARGE_TEXT = 1.5;
 
-/** An amount in its `variant`, or a smaller one where large text would break it across lines. */
-export function Figure({ variant, isLive, children, ...props }) {
+/**
+ * An amount in its `variant`, or a smaller one where large text would break it across lines.
+ * `reservedWidth` is the part of the card's width that other content on the same line takes.
+ */
+export function Figure({ variant, isLive, reservedWidth = 0, children, ...props }) {
   const { fonts } = useTheme();
-  const growth = Math.max(LARGE_TEXT, useWindowDimensions().fontScale);
-  const room = (useCardWidth() - GAP.sm) / (children.length * CHARACTER_EMS * growth);
-  const fitting = LARGEST_FIRST.slice(LARGEST_FIRST.indexOf(variant)).find(
-    (candidate) => fonts[candidate].fontSize <= room,
+  const fontScale = Math.max(LARGE_TEXT, useWindowDimensions().fontScale);
+  const availableWidth = useCardWidth() - GAP.sm - reservedWidth;
+  const maxFontSize = availableWidth / (children.length * CHARACTER_EMS * fontScale);
+  const fittingVariant = LARGEST_FIRST.slice(LARGEST_FIRST.indexOf(variant)).find(
+    (candidate) => fonts[candidate].fontSize <= maxFontSize,
   );
-  const Words = isLive ? LiveText : Text;
+  const TextComponent = isLive ? LiveText : Text;
 
   return (
-    <Words variant={fitting ?? 'titleSmall'} {...props}>
+    <TextComponent variant={fittingVariant ?? 'titleSmall'} {...props}>
       {children}
-    </Words>
+    </TextComponent>
   );
 }

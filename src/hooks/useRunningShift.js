@@ -22,16 +22,32 @@ function useHistoryAt(now) {
   return taken;
 }
 
-export function useRunningShift(shift) {
-  const { book } = useLogbook();
+/** Returns the function that removes the newest of `trips`, or undefined while that is blocked. */
+function useFareUndo(trips) {
   const actions = useLogbookActions();
   const { t } = useWording();
   const { attemptUndoable } = useAttempt();
   const oneAtATime = useOneAtATime();
+  // The trip that an undo leaves newest is protected, so that a double tap removes one fare.
+  const [protectedTripId, setProtectedTripId] = useState(null);
+  const newestTrip = trips.at(-1);
+
+  async function removeNewestTrip() {
+    setProtectedTripId(trips.at(-2)?.id);
+    await attemptUndoable(() => actions.removeTrip(newestTrip), t('trip.deleted'));
+  }
+
+  const canUndo = newestTrip && newestTrip.id !== protectedTripId;
+  return canUndo ? () => oneAtATime(removeNewestTrip) : undefined;
+}
+
+export function useRunningShift(shift) {
+  const { book } = useLogbook();
   const removeShift = useShiftRemoval();
   const now = useMinute();
   const history = useHistoryAt(now);
   const trips = tripsOf(book, shift);
+  const undoNewest = useFareUndo(trips);
   const lastDropoff = trips.at(-1)?.dropoffPlace;
 
   const bestPlaces = useMemo(
@@ -50,20 +66,12 @@ export function useRunningShift(shift) {
     [lastDropoff, bestPlaces, history],
   );
 
-  // The trip that an undo leaves newest is protected, so that a double tap removes one fare.
-  const [protectedTripId, setProtectedTripId] = useState(null);
-  const canUndo = trips.length > 0 && trips.at(-1).id !== protectedTripId;
-  async function undoNewest() {
-    setProtectedTripId(trips.at(-2)?.id);
-    await attemptUndoable(() => actions.removeTrip(trips.at(-1)), t('trip.deleted'));
-  }
-
   return {
     now,
     trips,
     bestPlaces,
     likelyPlaces,
-    undoNewest: canUndo ? () => oneAtATime(undoNewest) : undefined,
+    undoNewest,
     discard: () => removeShift(shift, trips.length),
   };
 }

@@ -13,6 +13,15 @@ test('a toast covers neither the fare display nor the keys', async ({ driver }) 
   expect(undoBox.y + undoBox.height).toBeLessThan(displayBox.y);
 });
 
+test('the largest fare does not move the keys', async ({ driver }) => {
+  await driver.launch({ book: aBook(), now: '2027-03-20T22:48' });
+  await driver.tap('Start shift');
+  const expectedBox = await driver.find('button', '1').boundingBox();
+  await driver.tap('1', '0', '00', '00', '00');
+  await driver.see('¥10,000,000');
+  expect(await driver.find('button', '1').boundingBox()).toEqual(expectedBox);
+});
+
 test('a long confirmation does not move the keys', async ({ driver }) => {
   await driver.launch({ book: aBook() });
   await driver.tap('Start shift');

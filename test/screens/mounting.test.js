@@ -56,7 +56,7 @@ describe.each([
   test('Home, the pay working and a running shift', async () => {
     await launch(book);
     await openAndClose('Estimated gross pay', 'How pay is worked out');
-    await tap('Start shift', '00');
+    await tap('Start shift', '9', '00');
     await open('Add fare', 'Last trips');
   });
 

@@ -1,20 +1,14 @@
 import { memo, useImperativeHandle } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GAP, GRID_TEXT_GROWTH, RADIUS, TOUCH_TARGET } from '../../constants/theme';
+import { GAP, TOUCH_TARGET } from '../../constants/theme';
 import { useFareEntryRef } from '../../contexts/FareEntryRefContext';
 import { useWording } from '../../contexts/WordingContext';
-import { timeBefore } from '../../domain/runningShift';
 import { useFareEntry } from '../../hooks/useFareEntry';
 import { useTopToasts } from '../../hooks/useTopToasts';
-import { IconButton } from '../Button';
 import { Choices } from '../Chip';
-import { Figure } from '../Figure';
-import { layout } from '../layout';
 import { fareSourceOptions } from '../options';
-import { Tap } from '../Tap';
-import { Text } from '../Text';
+import { FareDisplay } from './FareDisplay';
 import { Keypad } from './Keypad';
 
 // Below this, the optional chips move under the keypad so that the keys need no scrolling.
@@ -50,28 +44,7 @@ const TripChips = memo(function TripChips({ places, fareSource, pickupPlace, onT
   );
 });
 
-const PickupClock = memo(function PickupClock({ time, isSetBack, onStepBack, onReset }) {
-  const { t } = useWording();
-  return (
-    <>
-      <IconButton
-        icon="rewind-5"
-        tone="primary"
-        label={t('running.stepBack')}
-        onPress={onStepBack}
-      />
-      <Tap aria-label={t('running.pickupAt', { time })} onPress={onReset}>
-        <Text variant="titleMedium" tone={isSetBack ? 'tertiary' : 'onSurface'}>
-          {time}
-        </Text>
-      </Tap>
-    </>
-  );
-});
-
 export function FareEntry({ shiftId, now, places, lastFare }) {
-  const { paint } = useTheme();
-  const { t, format } = useWording();
   const insets = useSafeAreaInsets();
   const { height, fontScale } = useWindowDimensions();
   const isRoomy = height - insets.top - insets.bottom >= ROOMY_HEIGHT * Math.sqrt(fontScale);
@@ -79,8 +52,6 @@ export function FareEntry({ shiftId, now, places, lastFare }) {
   useImperativeHandle(useFareEntryRef(), () => entry);
   // At the bottom, a toast would cover the keys on a small phone.
   useTopToasts();
-  const showsLast = !entry.digits && lastFare !== undefined;
-  const time = format.time(timeBefore(now, entry.minutesBack));
 
   const chips = (
     <TripChips
@@ -94,26 +65,7 @@ export function FareEntry({ shiftId, now, places, lastFare }) {
   return (
     <View style={styles.entry}>
       {isRoomy && chips}
-      <View style={[styles.meter, paint.ground('surface'), paint.border('outline')]}>
-        <PickupClock
-          time={time}
-          isSetBack={entry.minutesBack > 0}
-          onStepBack={entry.stepBack}
-          onReset={entry.backToNow}
-        />
-        <Figure
-          variant={showsLast ? 'titleMedium' : 'headlineMedium'}
-          tone={showsLast ? 'secondary' : 'onSurface'}
-          role="status"
-          isLive
-          maxFontSizeMultiplier={showsLast ? GRID_TEXT_GROWTH : undefined}
-          style={showsLast ? styles.confirmation : [layout.pushRight, layout.shrink]}
-        >
-          {showsLast
-            ? t('running.added', { amount: format.money(lastFare) })
-            : format.money(entry.fare)}
-        </Figure>
-      </View>
+      <FareDisplay entry={entry} now={now} lastFare={lastFare} />
       <Keypad
         keyHeight={isRoomy ? TOUCH_TARGET + GAP.md : TOUCH_TARGET}
         onActiveKeyChange={entry.setActiveKey}
@@ -127,14 +79,4 @@ export function FareEntry({ shiftId, now, places, lastFare }) {
 
 const styles = StyleSheet.create({
   entry: { gap: GAP.xs },
-  meter: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    paddingRight: GAP.sm + GAP.xs,
-    borderRadius: RADIUS.card,
-    borderWidth: 1,
-  },
-  // Two lines fit in TOUCH_TARGET. A taller row would move the keys on the next touch-down.
-  confirmation: { flex: 1, lineHeight: 20, textAlign: 'right' },
 });
