@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useWording } from '../contexts/WordingContext';
 import { Button, ButtonRow, IconButton } from './Button';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { Screen } from './Screen';
 
 /** A screen pushed over the tabs, with a way back. */
@@ -31,10 +32,12 @@ export function EditorScreen({ onSave, saveLabel, onDelete, besideSave, ...props
         )
       }
       footer={
-        <ButtonRow>
-          {besideSave}
-          <Button kind="filled" grows label={saveLabel ?? t('common.save')} onPress={onSave} />
-        </ButtonRow>
+        <DoubleTapGuard>
+          <ButtonRow>
+            {besideSave}
+            <Button kind="filled" grows label={saveLabel ?? t('common.save')} onPress={onSave} />
+          </ButtonRow>
+        </DoubleTapGuard>
       }
       {...props}
     />

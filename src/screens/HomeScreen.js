@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { Button, ButtonRow } from '../components/Button';
 import { Card } from '../components/Card';
 import { DamageNotice } from '../components/DamageNotice';
+import { DoubleTapGuard } from '../components/DoubleTapGuard';
 import { EmptyState } from '../components/EmptyState';
 import { AutoSearches } from '../components/home/AutoSearches';
 import { BackupNudge } from '../components/home/BackupNudge';
@@ -44,10 +45,12 @@ const HomeContent = memo(function HomeContent({
   const newShift = () => open.shift({ date: getDefaultShiftDate() });
 
   const runningActions = (
-    <ButtonRow>
-      <Button kind="outlined" grows label={t('shift.new')} onPress={newShift} />
-      <Button kind="filled" grows label={t('running.end')} onPress={() => endShift(running)} />
-    </ButtonRow>
+    <DoubleTapGuard>
+      <ButtonRow>
+        <Button kind="outlined" grows label={t('shift.new')} onPress={newShift} />
+        <Button kind="filled" grows label={t('running.end')} onPress={() => endShift(running)} />
+      </ButtonRow>
+    </DoubleTapGuard>
   );
 
   // The key returns to the top as a shift starts or ends. While one runs, the keypad has the

@@ -1,5 +1,5 @@
 import { aBook, aShift, aTrip } from '../support/records';
-import { heading, launch, shown, storedBook, tap, type } from './support/driver';
+import { doubleTap, heading, launch, shown, storedBook, tap, type } from './support/driver';
 
 function launchRunningShift(fares, date = '2027-03-20') {
   const shift = aShift(date, 0, { startTime: '08:00', running: true });
@@ -38,4 +38,23 @@ test('a changed trip sum is not unsaved input in End shift', async () => {
   await type('Fare', '900');
   await tap('Save', 'Back');
   expect(heading('Last trips')).toBeOnTheScreen();
+});
+
+test('a double tap on Start shift does not open End shift', async () => {
+  await launch(aBook());
+  await doubleTap('Start shift', 'End shift');
+  expect(shown('Add fare')).toBeOnTheScreen();
+});
+
+test('a double tap on End shift does not save the shift', async () => {
+  await launchRunningShift([900]);
+  await doubleTap('End shift', 'Save');
+  expect(heading('End shift')).toBeOnTheScreen();
+});
+
+test("a double tap on a trip's Save does not save its shift", async () => {
+  await launchRunningShift([100, 200]);
+  await tap('End shift', '¥200');
+  await doubleTap('Save', 'Save');
+  expect(heading('End shift')).toBeOnTheScreen();
 });

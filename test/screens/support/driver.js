@@ -35,6 +35,8 @@ function strayText(node) {
 }
 
 async function settle() {
+  // Commits pending renders first, so that the timers their effects start also elapse.
+  await pass(0);
   await pass();
   expect(strayText(screen.toJSON())).toEqual([]);
 }
@@ -49,7 +51,6 @@ export async function storageWith(book) {
 export async function launchOn(storage, now = SATURDAY_AFTERNOON) {
   jest.useFakeTimers({ now, doNotFake: ['nextTick', 'queueMicrotask'] });
   render(<App services={{ ...deviceServices, storage }} />);
-  await pass(0);
   await settle();
   return storage;
 }
@@ -84,6 +85,13 @@ export async function tap(...names) {
     fireEvent.press(control(name));
     await settle();
   }
+}
+
+/** Taps `firstName`, and 150 ms later `secondName`, the control that has replaced it. */
+export async function doubleTap(firstName, secondName) {
+  fireEvent.press(control(firstName));
+  await pass(150);
+  await tap(secondName);
 }
 
 export const field = (label) =>
