@@ -1,6 +1,6 @@
 import { v4 as idFrom } from 'uuid';
 import { bookFromLists, emptyBook } from '../../src/domain/book/book';
-import { datesIn, dayOf, plusDays, plusMonths, weekdayOf } from '../../src/domain/dates';
+import { getDatesInRange, dayOf, plusDays, plusMonths, weekdayOf } from '../../src/domain/dates';
 import { countTo, sumOf } from '../../src/domain/lists';
 import { timeAt, toMoment } from '../../src/domain/times';
 
@@ -81,7 +81,7 @@ function sampleNight(date, random) {
 export function sampleBook({ years, seed, today, language }) {
   const random = seededRandom(seed);
   const start = plusDays(plusMonths(today, -Math.round(12 * years)), 1);
-  const dates = datesIn({ start, end: plusMonths(today, 2) });
+  const dates = getDatesInRange({ start, end: plusMonths(today, 2) });
   const nights = dates
     .filter((date) => date <= today && isWorkday(date))
     .map((date) => sampleNight(date, random));

@@ -20,7 +20,8 @@ const LARGE_TEXT = 1.5;
  */
 export function Figure({ variant, isLive, reservedWidth = 0, children, ...props }) {
   const { fonts } = useTheme();
-  const fontScale = Math.max(LARGE_TEXT, useWindowDimensions().fontScale);
+  const uncappedFontScale = Math.max(LARGE_TEXT, useWindowDimensions().fontScale);
+  const fontScale = Math.min(uncappedFontScale, props.maxFontSizeMultiplier ?? Infinity);
   const availableWidth = useCardWidth() - GAP.sm - reservedWidth;
   const maxFontSize = availableWidth / (children.length * CHARACTER_EMS * fontScale);
   const fittingVariant = LARGEST_FIRST.slice(LARGEST_FIRST.indexOf(variant)).find(

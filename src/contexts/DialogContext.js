@@ -42,7 +42,7 @@ export function DialogProvider({ children }) {
       /** Shows { message, onUndo(displaced) }, or with null takes the message down. */
       toast: (next) => setToast((last) => next && inPlaceOf(last, next)),
 
-      /** Takes 'top' or 'bottom'. */
+      /** Sets `toastPosition` to 'top' or 'bottom'. */
       setToastPosition,
 
       /** Blocks the screen while `job(onProgress)` runs. */

@@ -33,7 +33,7 @@ export const latestDate = (today) => plusMonths(today, 12);
 export const isWithin = (date, { start, end }) => start <= date && date <= end;
 export const touchesMonth = ({ start, end }, month) =>
   monthOf(start) <= month && month <= monthOf(end);
-export const datesIn = cacheByIdentity(({ start, end }) =>
+export const getDatesInRange = cacheByIdentity(({ start, end }) =>
   countTo(daysBetween(start, end) + 1).map((days) => plusDays(start, days)),
 );
 

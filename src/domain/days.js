@@ -1,5 +1,13 @@
 import { recordsIn, recordsOn } from './book/lookups';
-import { datesIn, dayOf, gridOfMonth, isWithin, monthOf, plusDays, plusMonths } from './dates';
+import {
+  getDatesInRange,
+  dayOf,
+  gridOfMonth,
+  isWithin,
+  monthOf,
+  plusDays,
+  plusMonths,
+} from './dates';
 import { groupInto, NONE, sumOf } from './lists';
 import { periodOf, stepPeriod } from './periods';
 import { markOn } from './plans';
@@ -7,7 +15,7 @@ import { markOn } from './plans';
 /** What the calendar and the week strip show for each day. Revenue is null without a shift. */
 export function daysIn(book, range) {
   const byDate = groupInto(recordsIn(book.shifts, range), (shift) => shift.date);
-  return datesIn(range).map((date) => {
+  return getDatesInRange(range).map((date) => {
     const shifts = byDate.get(date) ?? NONE;
     const ended = shifts.filter((shift) => !shift.running);
     return {

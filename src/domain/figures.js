@@ -1,5 +1,5 @@
 import { endedShiftsIn } from './book/lookups';
-import { datesIn } from './dates';
+import { getDatesInRange } from './dates';
 import { sumOf } from './lists';
 import { divideRounded, getPercentOfTarget } from './money';
 import { nextTier, payWorking } from './pay';
@@ -21,7 +21,7 @@ export function periodFigures(book, period, today) {
   const toGo = goal === null ? null : Math.max(0, goal - revenue);
 
   const worked = new Set(shifts.map((shift) => shift.date));
-  const openWorkdays = datesIn(period).filter(
+  const openWorkdays = getDatesInRange(period).filter(
     (date) => date >= today && !worked.has(date) && markOn(book, date) === 'work',
   );
   const remainingShifts = openWorkdays.filter((date) => date > today).length;

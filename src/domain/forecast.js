@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { endedShiftsIn, runningShiftOf } from './book/lookups';
-import { datesIn, plusDays, weekdayOf } from './dates';
+import { getDatesInRange, plusDays, weekdayOf } from './dates';
 import { dayTarget, figuresOn, periodFigures } from './figures';
 import { groupInto, NONE, sumOf } from './lists';
 import { roundHalfUp } from './money';
@@ -53,7 +53,7 @@ export function outlookOf(book, today) {
 function getCumulativeRevenue(book, period) {
   const shiftsByDate = groupInto(endedShiftsIn(book, period), (shift) => shift.date);
   let total = 0;
-  return datesIn(period).map((date) => {
+  return getDatesInRange(period).map((date) => {
     total += sumOf(shiftsByDate.get(date) ?? NONE, 'revenue');
     return total;
   });
@@ -73,7 +73,7 @@ export function progressOf(book, period, today) {
   const day = workingDay(book, today);
   const figures = periodFigures(book, period, day);
   const expected = expectedTakings(book, figures, day);
-  const dates = datesIn(period);
+  const dates = getDatesInRange(period);
   const lastLogged = endedShiftsIn(book, period).at(-1)?.date ?? '';
   const isKnown = (date) =>
     expected ? date <= day && date < figures.openWorkdays[0] : date <= day || date <= lastLogged;

@@ -1,7 +1,7 @@
 // A rota is { anchor, cycle }: day marks that repeat, the first falling on the anchor date.
 import { WEEKDAYS } from '../constants/choices';
 import { recordsIn } from './book/lookups';
-import { datesIn, daysBetween, latestDate, plusDays, weekdayOf, weekOf } from './dates';
+import { getDatesInRange, daysBetween, latestDate, plusDays, weekdayOf, weekOf } from './dates';
 import { daysIn } from './days';
 import { periodOf, spanOfMonths, stepPeriod } from './periods';
 
@@ -37,7 +37,7 @@ export function rotaRange(span, start, startDay, today) {
 export function rotaMarks(book, rota, range) {
   const worked = new Set(recordsIn(book.shifts, range).map((shift) => shift.date));
   return Object.fromEntries(
-    datesIn(range)
+    getDatesInRange(range)
       .filter((date) => !worked.has(date))
       .map((date) => [date, rotaMarkOn(rota, date)]),
   );

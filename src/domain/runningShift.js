@@ -23,12 +23,17 @@ export function getShiftProgress(trips, target) {
   };
 }
 
+export const getTripTotals = (trips) => ({
+  revenue: sumOf(trips, 'fare'),
+  dispatchCount: trips.filter((trip) => trip.fareSource === 'dispatch').length,
+});
+
 /** What "End shift" proposes. A forgotten shift gets no end time, since now would be wrong. */
 export const proposedEnding = (shift, trips, now) => ({
   ...shift,
   endTime: isForgotten(shift, now) || minutesRunning(shift, now) === 0 ? null : timeOf(now),
-  revenue: trips.length ? sumOf(trips, 'fare') : null,
-  dispatchCount: trips.filter((trip) => trip.fareSource === 'dispatch').length,
+  ...getTripTotals(trips),
+  ...(trips.length === 0 && { revenue: null }),
 });
 
 export const timeBefore = (now, minutes) => timeOf(subMinutes(now, minutes));

@@ -21,6 +21,7 @@ export function useEditor(schemaOf, initialValues, unsavedTrips = NONE) {
 
   const [defaultValues, setDefaultValues] = useState(initialValues);
   const form = useEntryForm(schemaOf, draft?.values ?? defaultValues);
+  const editedFields = useRef(new Set());
   const isFinished = useRef(false);
 
   const unsavedInput = useEffectEvent(() => {
@@ -74,7 +75,8 @@ export function useEditor(schemaOf, initialValues, unsavedTrips = NONE) {
   /** Changes a field's default, and its value too unless the driver has edited it. */
   function setDefaultValue(field, value) {
     if (value === defaultValues[field]) return;
-    if (form.getValues(field) === defaultValues[field]) form.setValue(field, value);
+    if (form.getValues(field) !== defaultValues[field]) editedFields.current.add(field);
+    if (!editedFields.current.has(field)) form.setValue(field, value);
     setDefaultValues((previous) => ({ ...previous, [field]: value }));
   }
 

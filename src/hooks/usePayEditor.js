@@ -43,15 +43,15 @@ export function usePayEditor() {
     const currentValues = form.getValues();
     inputByTemplate.current[template] = {
       values: copyTemplateValues(currentValues),
-      leads: sections,
+      visibleSections: sections,
     };
-    const { values, leads } = inputByTemplate.current[name] ?? PAY_TEMPLATES[name];
+    const { values, visibleSections } = inputByTemplate.current[name] ?? PAY_TEMPLATES[name];
     // The previous template's default `commissionRate` does not carry over.
     const hasDefaultRate =
       currentValues.commissionRate === PAY_TEMPLATES[template].values.commissionRate;
     form.reset({ ...currentValues, ...(hasDefaultRate && { commissionRate: '' }), ...values });
     setTemplate(name);
-    setSections(leads);
+    setSections(visibleSections);
   }
 
   // `commissionRate` is cleared too: without its rule, a template's 0 or 100 gives the wrong pay.

@@ -28,7 +28,7 @@ function useFareUndo(trips) {
   const { t } = useWording();
   const { attemptUndoable } = useAttempt();
   const oneAtATime = useOneAtATime();
-  // The trip that an undo leaves newest is protected, so that a double tap removes one fare.
+  // Undo is disabled for `protectedTripId`, the last trip after an undo, so a double tap removes one.
   const [protectedTripId, setProtectedTripId] = useState(null);
   const newestTrip = trips.at(-1);
 
@@ -47,7 +47,7 @@ export function useRunningShift(shift) {
   const now = useMinute();
   const history = useHistoryAt(now);
   const trips = tripsOf(book, shift);
-  const undoNewest = useFareUndo(trips);
+  const undoLastFare = useFareUndo(trips);
   const lastDropoff = trips.at(-1)?.dropoffPlace;
 
   const bestPlaces = useMemo(
@@ -71,7 +71,7 @@ export function useRunningShift(shift) {
     trips,
     bestPlaces,
     likelyPlaces,
-    undoNewest,
+    undoLastFare,
     discard: () => removeShift(shift, trips.length),
   };
 }

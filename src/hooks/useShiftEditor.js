@@ -30,7 +30,7 @@ export function useShiftEditor({ id, date }) {
     offered,
     drafted,
   );
-  // A running shift's proposed totals follow its trips.
+  // Updates the defaults of `revenue` and `dispatchCount` when a running shift's trips change.
   useEffect(() => {
     setDefaultValue('revenue', offered.revenue);
     setDefaultValue('dispatchCount', offered.dispatchCount);

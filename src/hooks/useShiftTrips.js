@@ -12,14 +12,14 @@ export function useShiftTrips(shiftId) {
   const { held, setHeld } = useUnsavedTrips();
   const { scale } = book;
   const shift = findById(book.shifts, shiftId);
-  const stored = getTripsByShiftId(book, shiftId);
+  const storedTrips = getTripsByShiftId(book, shiftId);
 
   const drafted = useMemo(() => held.filter((trip) => trip.shiftId === shiftId), [held, shiftId]);
   const unsaved = useMemo(
     () => drafted.map((trip) => ({ ...trip, fare: fromMajorText(trip.fare, scale) })),
     [drafted, scale],
   );
-  const trips = useMemo(() => upsert(stored, unsaved), [stored, unsaved]);
+  const trips = useMemo(() => upsert(storedTrips, unsaved), [storedTrips, unsaved]);
 
   const hold = (trip) =>
     setHeld((others) => upsert(others, [{ ...trip, fare: toMajorText(trip.fare, scale) }]));

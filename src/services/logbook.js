@@ -1,9 +1,10 @@
 import { v4 as newId } from 'uuid';
 import {
-  mergeShiftInto,
+  endOlderRunningShifts,
   withExpense,
   withLoggedShift,
   withoutExpense,
+  withoutIdleShift,
   withoutShift,
   withoutTrip,
   withSettings,
@@ -60,16 +61,13 @@ export function createLogbook({ storage, preferences, notify }) {
 
   const { change, changeWhole } = store;
 
-  /** Only one shift may run, so a restored running shift takes over one that was started since. */
-  function putBack(held) {
-    const restoredShift = held.flatMap(({ value }) => value).find((record) => record.running);
+  function restoreRecords(removedEntries) {
+    const hasRunningShift = removedEntries.some(({ value }) =>
+      value.some((record) => record.running),
+    );
     return changeWhole((book) => {
-      const restoredBook = reinstate(book, held);
-      const currentShift = runningShiftOf(book);
-      const hasConflict = restoredShift && currentShift && currentShift.id !== restoredShift.id;
-      return hasConflict
-        ? mergeShiftInto(restoredBook, currentShift, restoredShift.id)
-        : restoredBook;
+      const targetBook = hasRunningShift ? withoutIdleShift(book) : book;
+      return endOlderRunningShifts(reinstate(targetBook, removedEntries));
     });
   }
 
@@ -87,7 +85,7 @@ export function createLogbook({ storage, preferences, notify }) {
       }));
       return edit(book);
     });
-    return () => putBack(held);
+    return () => restoreRecords(held);
   }
 
   return {
@@ -142,7 +140,7 @@ export function createLogbook({ storage, preferences, notify }) {
         (book) => withoutTrip(book, trip),
       ),
 
-    putBackTrip: (trip, scale) => putBack([{ collection: 'trips', value: [trip], scale }]),
+    putBackTrip: (trip, scale) => restoreRecords([{ collection: 'trips', value: [trip], scale }]),
 
     saveExpense: (expense) => change((book) => withExpense(book, expense)),
     removeExpense: (expense) =>

@@ -3,14 +3,14 @@ import { expect, test } from './support/fixtures';
 
 test.use({ viewport: { width: 320, height: 568 } });
 
-test('a toast covers neither the fare display nor the keys', async ({ driver }) => {
+test('a toast covers neither the fare display nor the keys', async ({ driver, page }) => {
   await driver.launch({ book: aBook() });
   await driver.tap('Start shift', '4', '00', 'Add fare', 'Undo last fare');
   await driver.see('Trip deleted');
   await driver.text('Use only when safely parked').scrollIntoViewIfNeeded();
-  const undoBox = await driver.find('button', 'Undo').boundingBox();
+  const toastBox = await page.locator('[aria-live]', { hasText: 'Trip deleted' }).boundingBox();
   const displayBox = await driver.find('button', '5 minutes earlier').boundingBox();
-  expect(undoBox.y + undoBox.height).toBeLessThan(displayBox.y);
+  expect(toastBox.y + toastBox.height).toBeLessThan(displayBox.y);
 });
 
 test('the largest fare does not move the keys', async ({ driver }) => {

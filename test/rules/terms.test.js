@@ -48,9 +48,9 @@ test.each([
 ])(
   'after a raise on March 20 and a start day change from %i to %i, %j pays %i%%',
   (oldStartDay, newStartDay, period, expectedRate) => {
-    const before = withSettings(book, { periodStartDay: oldStartDay });
-    const { settings } = withSettings(before, {
-      ...changedTerms(before.settings, { commissionRate: 60 }, 'fromNow', '2027-03-20'),
+    const initialBook = withSettings(book, { periodStartDay: oldStartDay });
+    const { settings } = withSettings(initialBook, {
+      ...changedTerms(initialBook.settings, { commissionRate: 60 }, 'fromNow', '2027-03-20'),
       periodStartDay: newStartDay,
     });
     expect(termsFor(settings, period).commissionRate).toBe(expectedRate);

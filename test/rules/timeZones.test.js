@@ -2,7 +2,7 @@ import { runInThisContext } from 'node:vm';
 import fc from 'fast-check';
 import {
   dateOf,
-  datesIn,
+  getDatesInRange,
   daysBetween,
   isRealDate,
   plusDays,
@@ -42,7 +42,9 @@ describe.each([
 
   test('a year has each of its days once, on its weekday', () => {
     const days = Array.from({ length: 365 }, (_, index) => daysAfter('2018-01-01', index));
-    expect(datesIn({ start: '2018-01-01', end: '2018-12-31' }).filter(isRealDate)).toEqual(days);
+    expect(getDatesInRange({ start: '2018-01-01', end: '2018-12-31' }).filter(isRealDate)).toEqual(
+      days,
+    );
     expect(days.map(weekdayOf)).toEqual(days.map(plainWeekday));
     expect(periodOf('2018-11-04', 4)).toEqual({ start: '2018-11-04', end: '2018-12-03' });
   });

@@ -1,5 +1,6 @@
 import { aBook, aShift, aTrip } from '../support/records';
-import { doubleTap, heading, launch, shown, storedBook, tap, type } from './support/driver';
+import { doubleTap, field, heading, launch, shown, storedBook, tap, type } from './support/driver';
+import { leaveAndReturn } from './support/phone';
 
 function launchRunningShift(fares, date = '2027-03-20') {
   const shift = aShift(date, 0, { startTime: '08:00', running: true });
@@ -18,6 +19,26 @@ test('a shift that has run for over 24 hours has no keypad', async () => {
   await launchRunningShift([], '2027-03-18');
   expect(shown('Enter end time')).toBeOnTheScreen();
   expect(shown('Add fare')).not.toBeOnTheScreen();
+});
+
+test('ending a forgotten shift asks about a fare that was keyed before the 24 hours', async () => {
+  await launchRunningShift([]);
+  await tap('9', '00');
+  await leaveAndReturn(new Date(2027, 2, 22));
+  await tap('Enter end time');
+  expect(heading('Add ¥900 first?')).toBeOnTheScreen();
+});
+
+test('typed revenue is kept after the trip sum has passed through the same amount', async () => {
+  await launchRunningShift([2400]);
+  await tap('End shift');
+  await type('Revenue', '3000');
+  for (const fare of ['600', '500']) {
+    await tap('Add trip');
+    await type('Fare', fare);
+    await tap('Save');
+  }
+  expect(field('Revenue')).toHaveDisplayValue('3000');
 });
 
 test('a fare of zero is not added', async () => {

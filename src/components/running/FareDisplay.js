@@ -12,7 +12,7 @@ import { Text } from '../Text';
 
 const PickupClock = memo(function PickupClock({
   time,
-  isSetBack,
+  hasTimeOffset,
   onStepBack,
   onReset,
   onWidthChange,
@@ -30,7 +30,7 @@ const PickupClock = memo(function PickupClock({
         onPress={onStepBack}
       />
       <Tap aria-label={t('running.pickupAt', { time })} onPress={onReset}>
-        <Text variant="titleMedium" tone={isSetBack ? 'tertiary' : 'onSurface'}>
+        <Text variant="titleMedium" tone={hasTimeOffset ? 'tertiary' : 'onSurface'}>
           {time}
         </Text>
       </Tap>
@@ -52,7 +52,7 @@ export function FareDisplay({ entry, now, lastFare }) {
     <View style={[styles.container, paint.ground('surface'), paint.border('outline')]}>
       <PickupClock
         time={format.time(timeBefore(now, entry.minutesBack))}
-        isSetBack={entry.minutesBack > 0}
+        hasTimeOffset={entry.minutesBack > 0}
         onStepBack={entry.stepBack}
         onReset={entry.backToNow}
         onWidthChange={setClockWidth}
@@ -61,6 +61,7 @@ export function FareDisplay({ entry, now, lastFare }) {
         role="status"
         isLive
         reservedWidth={clockWidth}
+        maxFontSizeMultiplier={GRID_TEXT_GROWTH}
         {...(showsConfirmation ? CONFIRMATION_PROPS : AMOUNT_PROPS)}
       >
         {showsConfirmation
@@ -89,6 +90,5 @@ const AMOUNT_PROPS = { variant: 'headlineMedium', style: [layout.pushRight, layo
 const CONFIRMATION_PROPS = {
   variant: 'titleMedium',
   tone: 'secondary',
-  maxFontSizeMultiplier: GRID_TEXT_GROWTH,
   style: styles.confirmation,
 };

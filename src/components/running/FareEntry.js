@@ -44,7 +44,8 @@ const TripChips = memo(function TripChips({ places, fareSource, pickupPlace, onT
   );
 });
 
-export function FareEntry({ shiftId, now, places, lastFare }) {
+/** With `isHidden`, it renders nothing but keeps the pending fare for `useShiftEnding`. */
+export function FareEntry({ shiftId, now, places, lastFare, isHidden }) {
   const insets = useSafeAreaInsets();
   const { height, fontScale } = useWindowDimensions();
   const isRoomy = height - insets.top - insets.bottom >= ROOMY_HEIGHT * Math.sqrt(fontScale);
@@ -52,6 +53,7 @@ export function FareEntry({ shiftId, now, places, lastFare }) {
   useImperativeHandle(useFareEntryRef(), () => entry);
   // At the bottom, a toast would cover the keys on a small phone.
   useTopToasts();
+  if (isHidden) return null;
 
   const chips = (
     <TripChips

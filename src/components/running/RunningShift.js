@@ -6,6 +6,7 @@ import { useRunningShift } from '../../hooks/useRunningShift';
 import { useShiftEnding } from '../../hooks/useShiftEnding';
 import { Button } from '../Button';
 import { Card } from '../Card';
+import { DoubleTapGuard } from '../DoubleTapGuard';
 import { SafetyReminder } from '../Safety';
 import { AroundNow } from './AroundNow';
 import { FareEntry } from './FareEntry';
@@ -16,7 +17,7 @@ import { ShiftProgress } from './ShiftProgress';
 /** What Home leads with between "Start shift" and "End shift". */
 export function RunningShift({ shift, target }) {
   const { t, currency } = useWording();
-  const { now, trips, bestPlaces, likelyPlaces, undoNewest, discard } = useRunningShift(shift);
+  const { now, trips, bestPlaces, likelyPlaces, undoLastFare, discard } = useRunningShift(shift);
   const endShift = useShiftEnding();
   // After 24 hours, a new fare would be booked to the wrong date.
   const acceptsFares = !isForgotten(shift, now);
@@ -33,21 +34,22 @@ export function RunningShift({ shift, target }) {
           />
         </ForgottenNotice>
       )}
-      <Card aria-label={t('mark.running')} style={styles.card}>
-        <SafetyReminder />
-        <ShiftProgress shift={shift} trips={trips} target={target} now={now} />
-        {/* Digits keyed in for one currency may not fit the next. */}
-        {acceptsFares && (
+      <DoubleTapGuard>
+        <Card aria-label={t('mark.running')} style={styles.card}>
+          <SafetyReminder />
+          <ShiftProgress shift={shift} trips={trips} target={target} now={now} />
+          {/* Digits keyed in for one currency may not fit the next. */}
           <FareEntry
             key={currency}
-            lastFare={undoNewest && trips.at(-1).fare}
+            lastFare={undoLastFare && trips.at(-1).fare}
             shiftId={shift.id}
             now={now}
             places={likelyPlaces}
+            isHidden={!acceptsFares}
           />
-        )}
-      </Card>
-      {trips.length > 0 && <LastTrips shift={shift} trips={trips} onUndo={undoNewest} />}
+        </Card>
+      </DoubleTapGuard>
+      {trips.length > 0 && <LastTrips shift={shift} trips={trips} onUndo={undoLastFare} />}
       {bestPlaces.length > 0 && <AroundNow places={bestPlaces} />}
       <Button kind="dangerOutlined" label={t('running.discard')} onPress={discard} />
     </>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useLogbook } from '../../contexts/LogbookContext';
 import { useWording } from '../../contexts/WordingContext';
-import { goalForm, payAsTyped, rateForm, templateOf } from '../../domain/entry/payForm';
+import { goalForm, payAsTyped, createRateSchema, templateOf } from '../../domain/entry/payForm';
 import { useToday } from '../../hooks/useClock';
 import { useTermsChange } from '../../hooks/useTermsChange';
 import { startDayInWords } from '../../i18n/phrases';
@@ -75,7 +75,7 @@ export function PayCard({ sheet, onSheet }) {
       {sheet === 'rate' && (
         <FormSheet
           title={t('settings.rate')}
-          schemaOf={(rules) => rateForm(rules, payRule)}
+          schemaOf={(rules) => createRateSchema(rules, payRule)}
           values={{ commissionRate: write.number(commissionRate) }}
           onSave={changeTerms}
           onClose={onClose}

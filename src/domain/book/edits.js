@@ -4,8 +4,9 @@ import { monthOf } from '../dates';
 import { groupInto, NONE, upsert } from '../lists';
 import { markOn, withMarks } from '../plans';
 import { Refusal } from '../Refusal';
+import { getTripTotals } from '../runningShift';
 import { COLLECTION_SHAPES, settingsShape } from '../shapes';
-import { findById, getTripsByShiftId, tripsOf } from './lookups';
+import { findById, getTripsByShiftId, latestOf, runningShiftOf, tripsOf } from './lookups';
 
 function changeMonth(book, collection, month, change) {
   const { [month]: before = NONE, ...others } = book[collection];
@@ -94,11 +95,18 @@ export const withSettings = (book, changes) => ({
   settings: v.parse(settingsShape, { ...book.settings, ...changes }),
 });
 
-/** Removes `sourceShift`, and appends its trips to the shift with the id `targetShiftId`. */
-export function mergeShiftInto(book, sourceShift, targetShiftId) {
-  const movedTrips = tripsOf(book, sourceShift).map((trip) => ({
-    ...trip,
-    shiftId: targetShiftId,
+/** A running shift with no trips holds nothing, so it gives way to one that is being put back. */
+export function withoutIdleShift(book) {
+  const running = runningShiftOf(book);
+  return running && !tripsOf(book, running).length ? withoutShift(book, running.id) : book;
+}
+
+/** Only the newest shift may run. Older running shifts are ended with their trips' totals. */
+export function endOlderRunningShifts(book) {
+  const olderShifts = latestOf(book.shifts, (shift) => shift.running, Infinity).slice(1);
+  const endedShifts = olderShifts.map(({ running: _running, ...shift }) => ({
+    ...shift,
+    ...getTripTotals(tripsOf(book, shift)),
   }));
-  return withTrips(withoutShift(book, sourceShift.id), movedTrips);
+  return endedShifts.reduce(withShift, book);
 }

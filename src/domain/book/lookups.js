@@ -58,7 +58,7 @@ export function getTripsByShiftId(book, shiftId) {
   return shift ? tripsOf(book, shift) : NONE;
 }
 
-export const storedTrip = (book, { id, shiftId }) =>
+export const findStoredTrip = (book, { id, shiftId }) =>
   getTripsByShiftId(book, shiftId).find((trip) => trip.id === id);
 
 const logsOf = cacheByIdentity((shifts) =>

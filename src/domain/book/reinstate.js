@@ -2,7 +2,7 @@
 import { compareText, upsert } from '../lists';
 import { emptyBook } from './book';
 import { insertTrip, withExpense, withSettings, withShift, withTrips } from './edits';
-import { findById, storedTrip } from './lookups';
+import { findById, findStoredTrip } from './lookups';
 import { atCurrencyScale, atScale, rescaled } from './scale';
 
 const missingFrom = (monthly, records) => records.filter(({ id }) => !findById(monthly, id));
@@ -30,7 +30,7 @@ function mergeSearches(book, held, { index = 0 }) {
 
 // `index` is set for a single deleted trip. Appending that would make it the target of "Undo last fare".
 function mergeTrips(book, trips, { index }) {
-  const missingTrips = trips.filter((trip) => !storedTrip(book, trip));
+  const missingTrips = trips.filter((trip) => !findStoredTrip(book, trip));
   if (index === undefined || missingTrips.length === 0) return withTrips(book, missingTrips);
   return insertTrip(book, missingTrips[0], index);
 }

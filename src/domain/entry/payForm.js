@@ -16,7 +16,7 @@ export const goalForm = (rules) =>
   });
 
 /** `commissionRate` is required with a `payRule`, because null would disable the whole rule. */
-export const rateForm = (rules, payRule) =>
+export const createRateSchema = (rules, payRule) =>
   v.object({ commissionRate: rules.percent(payRule ? {} : { blank: null }) });
 
 // Number pads have no minus key, so a lease is a choice beside the sum per shift.
@@ -77,16 +77,16 @@ export function payAsTyped({ commissionRate, payRule }, write) {
 export const BLANK_TIER = { from: '', rate: '' };
 const PLAIN = { fixed: '', perShift: '', perShiftKind: 'allowance', mode: 'marginal', tiers: [] };
 
-/** A template shapes the form and leaves the sums to the driver. `leads` are shown first. */
+/** A template shapes the form and leaves the sums to the driver. */
 export const PAY_TEMPLATES = {
-  flat: { leads: [], values: PLAIN },
+  flat: { visibleSections: [], values: PLAIN },
   basePlusShare: {
-    leads: ['fixed', 'tiers'],
+    visibleSections: ['fixed', 'tiers'],
     values: { ...PLAIN, commissionRate: '0', tiers: [BLANK_TIER] },
   },
-  tiers: { leads: ['tiers'], values: { ...PLAIN, mode: 'whole', tiers: [BLANK_TIER] } },
+  tiers: { visibleSections: ['tiers'], values: { ...PLAIN, mode: 'whole', tiers: [BLANK_TIER] } },
   lease: {
-    leads: ['perShift'],
+    visibleSections: ['perShift'],
     values: { ...PLAIN, commissionRate: '100', perShiftKind: 'lease' },
   },
 };

@@ -1,3 +1,4 @@
+import { endOlderRunningShifts } from '../../domain/book/edits';
 import { findById } from '../../domain/book/lookups';
 import { describePart } from '../../domain/book/partNames';
 import { reinstate } from '../../domain/book/reinstate';
@@ -32,7 +33,7 @@ export async function recoverParts(storage, book, damaged, { language }) {
     .map((attempt) => ({ ...attempt, value: attempt.value.filter(hasShift) }));
 
   return {
-    book: reinstate(withShifts, trips),
+    book: endOlderRunningShifts(reinstate(withShifts, trips)),
     recovered: [...others, ...trips].map(({ entry }) => entry),
   };
 }

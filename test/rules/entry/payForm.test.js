@@ -4,7 +4,7 @@ import {
   payAsTyped,
   payForm,
   previewOf,
-  rateForm,
+  createRateSchema,
   templateOf,
 } from '../../../src/domain/entry/payForm';
 import { entered, rulesIn, wordingIn } from '../support/typing';
@@ -27,7 +27,7 @@ test.each([
   ['', null],
   ['0', 0],
 ])('a rate of %j is %j', (text, commissionRate) =>
-  expect(entered(rateForm(rules), { commissionRate: text })).toEqual({ commissionRate }),
+  expect(entered(createRateSchema(rules), { commissionRate: text })).toEqual({ commissionRate }),
 );
 
 test('a lease is stored as a negative sum per shift', () => {

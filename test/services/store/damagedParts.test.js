@@ -152,10 +152,10 @@ describe('trying again', () => {
 
   test('merges settings with what was chosen since, and keeps past terms', async () => {
     const app = await launchLacking(['settings']);
-    const period = { start: '2027-03-01' };
+    const changeDate = '2027-03-01';
     await app.logbook.changeSettings({ language: 'de', goalPerPeriod: 1000, commissionRate: 40 });
-    await app.logbook.changeTerms({ goalPerPeriod: 2000 }, 'fromNow', period.start);
-    await app.logbook.changeTerms({ commissionRate: 45 }, 'fromNow', period.start);
+    await app.logbook.changeTerms({ goalPerPeriod: 2000 }, 'fromNow', changeDate);
+    await app.logbook.changeTerms({ commissionRate: 45 }, 'fromNow', changeDate);
     await app.logbook.retryDamaged();
 
     const { settings } = aFullBook();

@@ -88,7 +88,7 @@ const ACTIONS = {
   'filling a rota': { act: fillRota },
   'undoing a rota': { prepare: fillRota, act: undo },
   'changing pay terms': {
-    act: (logbook) => logbook.changeTerms({ commissionRate: 60 }, 'fromNow', period.start),
+    act: (logbook) => logbook.changeTerms({ commissionRate: 60 }, 'fromNow', '2027-03-20'),
   },
   'saving a search': { act: (logbook) => logbook.saveSearch({ criteria: {}, auto: true }) },
   'deleting a search': { act: removeSearch },
