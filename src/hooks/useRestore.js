@@ -1,5 +1,5 @@
 import { useDialogs } from '../contexts/DialogContext';
-import { useLogbookActions } from '../contexts/LogbookContext';
+import { useLogbook, useLogbookActions } from '../contexts/LogbookContext';
 import { useServices } from '../contexts/ServicesContext';
 import { useWording } from '../contexts/WordingContext';
 import { countsOf } from '../domain/book/book';
@@ -17,6 +17,7 @@ function comparison({ t, format }, inBackup, onPhone) {
 }
 
 export function useRestore() {
+  const { lastRestore } = useLogbook();
   const actions = useLogbookActions();
   const { files } = useServices();
   const wording = useWording();
@@ -42,6 +43,10 @@ export function useRestore() {
       message: [
         t('restore.confirmMessage', { date: format.instant(createdAt) }),
         missing.length && t('backup.lacks', { parts: partsInWords(wording, missing) }),
+        lastRestore &&
+          t('restore.deletesKept', {
+            action: t(lastRestore.undone ? 'restore.redo' : 'restore.undo'),
+          }),
       ]
         .filter(Boolean)
         .join('\n\n'),

@@ -511,6 +511,8 @@ const strings = {
     confirmTitle: 'Alle Daten ersetzen?',
     confirmMessage:
       'Diese Sicherung vom {{date}} ersetzt die Einträge und Optionen auf diesem Handy.',
+    deletesKept:
+      'Die für „{{action}}“ aufbewahrten Einträge werden gelöscht. Um stattdessen diese zu behalten: abbrechen und zuerst diese Funktion nutzen.',
     inBackup: 'Datei',
     onPhone: 'Jetzt',
     shifts: 'Schichten',

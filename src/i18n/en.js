@@ -502,6 +502,8 @@ const strings = {
     confirmTitle: 'Replace all data?',
     confirmMessage:
       'This backup was made on {{date}}. It replaces the records and settings on this phone.',
+    deletesKept:
+      'The records now kept for “{{action}}” will be deleted. To keep those instead, cancel and use it first.',
     inBackup: 'Backup',
     onPhone: 'Now',
     shifts: 'Shifts',

@@ -513,6 +513,8 @@ const strings = {
     invalid: 'Este archivo no es una copia de seguridad válida',
     confirmTitle: '¿Reemplazar todos los datos?',
     confirmMessage: 'Esta copia ({{date}}) reemplaza los registros y los ajustes de este teléfono.',
+    deletesKept:
+      'Se borrarán los registros guardados para «{{action}}». Para conservarlos, cancela y usa antes esa opción.',
     inBackup: 'Copia',
     onPhone: 'Ahora',
     shifts: 'Turnos',

@@ -491,6 +491,8 @@ const strings = {
     invalid: 'このファイルは有効なバックアップではありません',
     confirmTitle: 'すべて置き換えますか？',
     confirmMessage: '{{date}}のバックアップです。この端末の記録と設定を置き換えます。',
+    deletesKept:
+      '「{{action}}」用に残してある記録は削除されます。そちらを残すには、キャンセルして先にその操作をしてください。',
     inBackup: 'ファイル',
     onPhone: '現在',
     shifts: '乗務',

@@ -492,6 +492,8 @@ const strings = {
     invalid: '올바른 백업 파일이 아닙니다',
     confirmTitle: '모든 데이터를 바꿀까요?',
     confirmMessage: '{{date}}에 만든 백업입니다. 이 휴대폰의 기록과 설정을 덮어씁니다.',
+    deletesKept:
+      '‘{{action}}’용으로 보관 중인 기록은 삭제됩니다. 그 기록을 남기려면 취소하고 그 기능을 먼저 사용하세요.',
     inBackup: '백업',
     onPhone: '현재',
     shifts: '근무',

@@ -490,6 +490,7 @@ const strings = {
     invalid: '這不是有效的備份檔',
     confirmTitle: '要取代所有資料嗎？',
     confirmMessage: '這份備份建立於{{date}}，將取代這支手機上的紀錄與設定。',
+    deletesKept: '為「{{action}}」保留的紀錄將被刪除。若要保留那些紀錄，請先取消並使用該功能。',
     inBackup: '備份',
     onPhone: '目前',
     shifts: '班次',

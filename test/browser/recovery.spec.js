@@ -99,6 +99,16 @@ test('a restore is undone after a restart, and redone', async ({ driver }) => {
   await swap('Redo restore', '¥40,000');
 });
 
+test('a second restore says that it deletes the records kept for undo', async ({ driver }) => {
+  await driver.launch({ book });
+  await driver.goTo('Settings');
+  const file = await backUp(driver);
+  await driver.tap('Yes, it is stored');
+  await restore(driver, file);
+  await driver.pickFile('Restore', file);
+  await driver.see(/The records now kept for “Undo restore” will be deleted/);
+});
+
 test('a new phone restores from the first launch, and still shows the notice', async ({
   driver,
 }) => {
