@@ -1,5 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { useLogbook } from '../contexts/LogbookContext';
+import { useLogbook, useLogbookActions } from '../contexts/LogbookContext';
 import { useWording } from '../contexts/WordingContext';
 import { tripAsTyped, tripForm } from '../domain/entry/tripForm';
 import { knownPlaces } from '../domain/suggestions';
@@ -10,7 +11,9 @@ import { useOpenEditor } from './useOpenEditor';
 import { useShiftTrips } from './useShiftTrips';
 
 export function useTripEditor({ id, date, shift }) {
+  const navigation = useNavigation();
   const { book } = useLogbook();
+  const actions = useLogbookActions();
   const { t, write } = useWording();
   const { attempt, confirmRemoval } = useAttempt();
   const open = useOpenEditor();
@@ -38,7 +41,13 @@ export function useTripEditor({ id, date, shift }) {
     return tripAsTyped(existing ?? { pickupTime, passengers }, write);
   });
 
-  const store = (values) => attempt(() => save({ id, shiftId: shift.id, ...values }));
+  function storeTrip(values) {
+    const trip = { id, shiftId: shift.id, ...values };
+    // `save` may defer the trip to the shift editor, so it needs one underneath.
+    const hasShiftEditor = navigation.getState().routes.some(({ name }) => name === 'ShiftEditor');
+    return attempt(() => (hasShiftEditor ? save(trip) : actions.saveTrip(trip)));
+  }
+
   const askAndRemove = () =>
     confirmRemoval(() => remove(existing), {
       title: t('trip.deleteTitle'),
@@ -50,8 +59,8 @@ export function useTripEditor({ id, date, shift }) {
     isNew: !existing,
     trips,
     suggestions,
-    save: () => submit(store),
-    saveAndAddAnother: () => submit(store, () => open.trip({ ...shift, date })),
+    save: () => submit(storeTrip),
+    saveAndAddAnother: () => submit(storeTrip, () => open.trip({ ...shift, date })),
     remove: () => finishWith(askAndRemove),
   };
 }

@@ -3,6 +3,7 @@ import { Card } from '../components/Card';
 import { TextField } from '../components/fields/TextField';
 import { ForgottenNotice } from '../components/running/ForgottenNotice';
 import { SafetyReminder } from '../components/Safety';
+import { DamagedTripsNotice } from '../components/shift/DamagedTripsNotice';
 import { DetailsCard } from '../components/shift/DetailsCard';
 import { ExpensesCard } from '../components/shift/ExpensesCard';
 import { TakingsCard } from '../components/shift/TakingsCard';
@@ -27,6 +28,7 @@ export function ShiftEditorScreen({ route: { params } }) {
       onDelete={stored && remove}
     >
       {needsEndTime && <ForgottenNotice shift={stored} />}
+      {stored && <DamagedTripsNotice shift={stored} />}
       <FormProvider {...form}>
         <WhenCard />
         <TakingsCard isNew={!stored} trips={trips} settings={settings} onSubmit={save} />

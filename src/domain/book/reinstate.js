@@ -16,6 +16,8 @@ function mergeSettings(book, held, { phoneLanguage }) {
   return withSettings(book, {
     ...held,
     ...Object.fromEntries(chosenSince),
+    // A rate set since, without a rule, must not be combined with the recovered `payRule`.
+    ...(held.payRule && !book.settings.payRule && { commissionRate: held.commissionRate }),
     currency,
     pastGoals: upsert(pastGoals, held.pastGoals, 'until'),
     pastPay: upsert(pastPay, held.pastPay, 'until'),

@@ -168,10 +168,18 @@ export function createStore({
   const retryDamaged = async () => {
     await whenLoaded(async () => {
       const { damaged } = held.index.current;
-      const { book, recovered } = await recoverParts(storage, held.book, damaged, defaults());
-      const remaining = damaged.filter((entry) => !recovered.includes(entry));
+      const { book, recovered, partiallyRecovered } = await recoverParts(
+        storage,
+        held.book,
+        damaged,
+        defaults(),
+      );
+      const remaining = damaged.filter(
+        (entry) => !recovered.includes(entry) && !partiallyRecovered.includes(entry),
+      );
+      const kept = [...held.index.kept, ...damagedKeys({ damaged: partiallyRecovered })];
       return store(finishWhole(book), {
-        draft: withEdition(held.index, { damaged: remaining }),
+        draft: withEdition({ ...held.index, kept }, { damaged: remaining }),
         obsoleteKeys: damagedKeys({ damaged: recovered }),
       });
     })();

@@ -4,7 +4,10 @@ import { describePart } from '../../domain/book/partNames';
 import { reinstate } from '../../domain/book/reinstate';
 import { readPart } from './parts';
 
-/** Reads the damaged parts again. Gives the book with those that answered, and which they were. */
+/**
+ * Reads the `damaged` entries again and merges the readable ones into `book`. Of those, `recovered`
+ * were merged whole, and `partiallyRecovered` contain trips whose shift was not found.
+ */
 export async function recoverParts(storage, book, damaged, { language }) {
   const attempts = await Promise.all(
     damaged.map(async (entry) => ({
@@ -25,15 +28,21 @@ export async function recoverParts(storage, book, damaged, { language }) {
   const shiftsAreMissing = attempts.some(
     ({ collection, value }) => collection === 'shifts' && !value,
   );
-  const trips = readable
+  const tripParts = readable
     .filter(
       ({ collection, value }) =>
         collection === 'trips' && (!shiftsAreMissing || value.every(hasShift)),
     )
-    .map((attempt) => ({ ...attempt, value: attempt.value.filter(hasShift) }));
+    .map((attempt) => ({
+      ...attempt,
+      value: attempt.value.filter(hasShift),
+      hasOrphans: !attempt.value.every(hasShift),
+    }));
+  const mergedParts = [...others, ...tripParts];
 
   return {
-    book: endOlderRunningShifts(reinstate(withShifts, trips)),
-    recovered: [...others, ...trips].map(({ entry }) => entry),
+    book: endOlderRunningShifts(reinstate(withShifts, tripParts)),
+    recovered: mergedParts.filter((part) => !part.hasOrphans).map(({ entry }) => entry),
+    partiallyRecovered: mergedParts.filter((part) => part.hasOrphans).map(({ entry }) => entry),
   };
 }

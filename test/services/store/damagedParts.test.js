@@ -125,6 +125,24 @@ describe('trying again', () => {
     expect(idsOf(app.shown.book.trips['2027-03'])).toEqual(['running-trip']);
   });
 
+  test('keeps the stored value of a part with trips whose shift is not found', async () => {
+    const entries = await entriesFor(aFullBook());
+    const key = keyOfPart(entries, 'trips.2025-01');
+    const corruptedValue = entries.get(key).replace('"old"', '"olf"');
+    const app = await launch(entries.set(key, corruptedValue));
+    await app.logbook.retryDamaged();
+    await app.logbook.saveTrip(recordNamed('old-trip'));
+    expect((await entriesOf(app)).get(key)).toBe(corruptedValue);
+  });
+
+  test('restores a pay rule together with its own commission rate', async () => {
+    const settings = { commissionRate: 0, payRule: { fixed: 200_000 } };
+    const app = await launchLacking(['settings'], await entriesFor(aBook({ settings })));
+    await app.logbook.changeSettings({ commissionRate: 50 });
+    await app.logbook.retryDamaged();
+    expect(app.shown.book.settings).toMatchObject(settings);
+  });
+
   test('keeps trips for as long as their shifts cannot be read', async () => {
     const entries = await entriesFor(aFullBook());
     const app = await launch(entries, {
