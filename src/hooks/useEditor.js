@@ -7,6 +7,8 @@ import { useAttempt } from './useAttempt';
 import { useEntryForm, useFieldRules } from './useEntryForm';
 import { useOneAtATime } from './useOneAtATime';
 
+const isSameValue = (a, b) => JSON.stringify(a) === JSON.stringify(b);
+
 /**
  * What every full-screen editor does: it keeps a draft that outlives a kill, asks before input is
  * thrown away, and saves once however often Save is tapped.
@@ -27,7 +29,7 @@ export function useEditor(schemaOf, initialValues, unsavedTrips = NONE) {
   const unsavedInput = useEffectEvent(() => {
     const values = form.getValues();
     const isChanged = Object.keys(defaultValues).some(
-      (field) => JSON.stringify(values[field]) !== JSON.stringify(defaultValues[field]),
+      (field) => !isSameValue(values[field], defaultValues[field]),
     );
     return !isFinished.current && (isChanged || unsavedTrips.length)
       ? { values, unsavedTrips }
@@ -74,8 +76,8 @@ export function useEditor(schemaOf, initialValues, unsavedTrips = NONE) {
 
   /** Changes a field's default, and its value too unless the driver has edited it. */
   function setDefaultValue(field, value) {
-    if (value === defaultValues[field]) return;
-    if (form.getValues(field) !== defaultValues[field]) editedFields.current.add(field);
+    if (isSameValue(value, defaultValues[field])) return;
+    if (!isSameValue(form.getValues(field), defaultValues[field])) editedFields.current.add(field);
     if (!editedFields.current.has(field)) form.setValue(field, value);
     setDefaultValues((previous) => ({ ...previous, [field]: value }));
   }

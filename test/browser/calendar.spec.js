@@ -114,3 +114,16 @@ test('an 11-day cycle is remembered and continues in phase', async ({ driver }) 
   // Cycles begin on March 21 and on April 1, 12 and 23.
   await driver.seeDays(run('April', 17, 'WRWROOWRWRO'));
 });
+
+test('the prefilled custom cycle stays in phase when the start date was changed', async ({
+  driver,
+}) => {
+  const rota = { anchor: '2027-03-20', cycle: ['work', 'rest', 'off'] };
+  await driver.launch({ book: aBook({ settings: { rota } }) });
+  await driver.goTo('Calendar');
+  await driver.tap('Rota');
+  await driver.pick('Start date', '2027-03-22');
+  await driver.choose('Custom cycle');
+  await driver.tap('Fill calendar');
+  await driver.seeDays(run('March', 22, 'OWRO'));
+});
