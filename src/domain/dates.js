@@ -14,8 +14,11 @@ const numbersOf = (date) => [+date.slice(0, 4), date.slice(5, 7) - 1, +date.slic
 export const toLocalDate = (date) => new Date(...numbersOf(date), 12);
 export const dateOf = (moment) => formatISO(moment, { representation: 'date' });
 
+const DATE_PATTERN = /^(?:19|2\d)\d\d-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])$/;
+
+// Every month has 28 days, so only a later day needs a Date object to be checked.
 export const isRealDate = (text) =>
-  /^(19|2\d)\d\d-\d\d-\d\d$/.test(text) && isExists(...numbersOf(text));
+  DATE_PATTERN.test(text) && (dayOf(text) <= 28 || isExists(...numbersOf(text)));
 
 export const monthOf = (date) => date.slice(0, 7);
 export const dayOf = (date) => Number(date.slice(8));

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { Button, ButtonRow } from '../components/Button';
 import { Card } from '../components/Card';
 import { DamageNotice } from '../components/DamageNotice';
+import { DeferredMount } from '../components/DeferredMount';
 import { DoubleTapGuard } from '../components/DoubleTapGuard';
 import { EmptyState } from '../components/EmptyState';
 import { AutoSearches } from '../components/home/AutoSearches';
@@ -76,9 +77,11 @@ const HomeContent = memo(function HomeContent({
         today={today}
       />
       <WeekCard days={week} today={today} target={running ? null : target} />
-      {needsBackup && <BackupNudge />}
-      <AutoSearches />
-      {recent.length > 0 && <RecentShifts shifts={recent} />}
+      <DeferredMount>
+        {needsBackup && <BackupNudge />}
+        <AutoSearches />
+        {recent.length > 0 && <RecentShifts shifts={recent} />}
+      </DeferredMount>
     </Screen>
   );
 });

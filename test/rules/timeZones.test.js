@@ -85,7 +85,14 @@ describe('a shift running while New York changes its clocks', () => {
   });
 });
 
-test.each(['2027-02-29', '2027-04-31', '2027-13-01', '2027-3-1', '0027-03-01', ''])(
-  '%j is not a date',
-  (text) => expect(isRealDate(text)).toBe(false),
-);
+test.each([
+  '2027-02-29',
+  '2027-04-31',
+  '2027-13-01',
+  '2027-00-10',
+  '2027-03-00',
+  '2027-03-32',
+  '2027-3-1',
+  '0027-03-01',
+  '',
+])('%j is not a date', (text) => expect(isRealDate(text)).toBe(false));

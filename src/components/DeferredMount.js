@@ -1,0 +1,7 @@
+import { useDeferredValue } from 'react';
+
+/** Mounts `children` in a background render, so that they do not delay the screen's first frame. */
+export function DeferredMount({ children }) {
+  const isMounted = useDeferredValue(true, false);
+  return isMounted ? children : null;
+}
