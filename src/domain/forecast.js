@@ -9,15 +9,17 @@ import { stepPeriod } from './periods';
 const HISTORY_DAYS = 26 * 7;
 const FEWEST_FOR_WEEKDAY = 3;
 
+function sumRevenueByDate(shifts) {
+  const groups = [...groupInto(shifts, (shift) => shift.date)];
+  return new Map(groups.map(([date, dayShifts]) => [date, sumOf(dayShifts, 'revenue')]));
+}
+
 /** The takings expected on each open workday, or null without plans or history. */
 function expectedTakings(book, { openWorkdays }, today) {
   const history = endedShiftsIn(book, { start: plusDays(today, -HISTORY_DAYS), end: today });
   if (!history.length || !openWorkdays.length) return null;
 
-  const dayTotals = [...groupInto(history, (shift) => shift.date)].map(([date, shifts]) => ({
-    date,
-    revenue: sumOf(shifts, 'revenue'),
-  }));
+  const dayTotals = [...sumRevenueByDate(history)].map(([date, revenue]) => ({ date, revenue }));
   const byWeekday = groupInto(dayTotals, (day) => weekdayOf(day.date));
   return new Map(
     openWorkdays.map((date) => {
@@ -51,10 +53,10 @@ export function outlookOf(book, today) {
 }
 
 function getCumulativeRevenue(book, period) {
-  const shiftsByDate = groupInto(endedShiftsIn(book, period), (shift) => shift.date);
+  const revenueByDate = sumRevenueByDate(endedShiftsIn(book, period));
   let total = 0;
   return getDatesInRange(period).map((date) => {
-    total += sumOf(shiftsByDate.get(date) ?? NONE, 'revenue');
+    total += revenueByDate.get(date) ?? 0;
     return total;
   });
 }
